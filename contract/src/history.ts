@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { fixSchema } from "./fixes";
+import { timeRangeSchema, timestampSchema } from "./primitives";
+import { HOUR_MS } from "./time";
+
+export const fixHistorySchema = z.object({ fixes: z.array(fixSchema), isSimplified: z.boolean() });
+export type FixHistory = z.infer<typeof fixHistorySchema>;
+
+/** Longest range of GET /devices/:id/timeline: one calendar day that includes a clock change. */
+export const MAX_TIMELINE_RANGE_MS = 25 * HOUR_MS;
+
+const segmentRange = { from: timestampSchema, to: timestampSchema };
+export const timelineSegmentSchema = z.discriminatedUnion("kind", [
+  z.object({
+    kind: z.literal("stop"),
+    ...segmentRange,
+    lat: z.number(),
+    lng: z.number(),
+    fenceName: z.string().nullable(),
+  }),
+  z.object({ kind: z.literal("trip"), ...segmentRange, distanceM: z.number() }),
+  z.object({ kind: z.literal("gap"), ...segmentRange }),
+]);
+export type TimelineSegment = z.infer<typeof timelineSegmentSchema>;
+
+export const timelineSchema = z.object({ segments: z.array(timelineSegmentSchema) });
+export type Timeline = z.infer<typeof timelineSchema>;
+
+export const exportCreationSchema = timeRangeSchema.safeExtend({ format: z.enum(["gpx", "csv"]) });
+export type ExportCreation = z.infer<typeof exportCreationSchema>;
+
+export const exportLinkSchema = z.object({ downloadPath: z.string() });
+export type ExportLink = z.infer<typeof exportLinkSchema>;
