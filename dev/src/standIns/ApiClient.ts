@@ -1,0 +1,41 @@
+import type { ErrorResponse } from "@hereabouts/contract";
+
+export interface ApiResponse<Body> {
+  status: number;
+  headers: Headers;
+  body: Body;
+}
+
+/** A JSON client for the server's HTTP API that sends `token` as its bearer token. */
+export class ApiClient {
+  constructor(
+    readonly baseUrl: string,
+    readonly token?: string,
+  ) {}
+
+  /** Resolves for every HTTP status. */
+  async sendRequest<Body = ErrorResponse>(method: string, path: string, body?: unknown): Promise<ApiResponse<Body>> {
+    const response = await fetch(this.baseUrl + path, {
+      method,
+      headers: {
+        ...(this.token !== undefined && { authorization: `Bearer ${this.token}` }),
+        ...(body !== undefined && { "content-type": "application/json" }),
+      },
+      body: JSON.stringify(body),
+    });
+    const isJson = response.headers.get("content-type")?.startsWith("application/json");
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: (await (isJson ? response.json() : response.text())) as Body,
+    };
+  }
+
+  /** Returns the response body, and throws unless the status is 2xx. */
+  async fetchJson<Body>(method: string, path: string, body?: unknown): Promise<Body> {
+    const response = await this.sendRequest<Body>(method, path, body);
+    if (response.status >= 300)
+      throw new Error(`${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`);
+    return response.body;
+  }
+}

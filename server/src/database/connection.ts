@@ -1,0 +1,44 @@
+import { SECOND_MS } from "@hereabouts/contract";
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Tables } from "./tables";
+
+/** The connection pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+const POOL_SIZE = 12;
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Returns one line that names the address and the cause of a failed connection, without the password. */
+export function describeConnectionError(databaseUrl: string, error: unknown): string {
+  const { host, port } = new pg.Client({ connectionString: databaseUrl });
+  const { message, code } = error as NodeJS.ErrnoException;
+  const remedy =
+    error instanceof pg.DatabaseError ? "Correct DATABASE_URL." : "Start PostgreSQL or correct DATABASE_URL.";
+  return `Cannot connect to PostgreSQL at ${host}:${port}: ${message || code}. ${remedy}`;
+}
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<{ pool: pg.Pool; db: Database }> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, "Database connection failed");
+  pool.on("error", logConnectionError);
+  // The pool listens to idle clients only; an unhandled error event on a checked-out client would end the process.
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  try {
+    await pool.query("SELECT 1");
+  } catch (error) {
+    await pool.end();
+    throw new Error(describeConnectionError(databaseUrl, error), { cause: error });
+  }
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { pool, db };
+}

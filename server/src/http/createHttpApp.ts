@@ -1,0 +1,58 @@
+import helmet from "@fastify/helmet";
+import { MAX_JSON_BODY_BYTES, MINUTE_MS } from "@hereabouts/contract";
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from "fastify";
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import type { ServerContext } from "../context";
+import { ApiError } from "./ApiError";
+import { handleError } from "./errorHandler";
+
+export type HttpApp = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Returns a Fastify instance with validation, the error format, security headers and the access log. */
+export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    // The default request log contains the URL, and a URL can contain an invite code or a download token.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.trustProxy,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: 2 * MINUTE_MS,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError("NOT_FOUND", `No ${request.method} route matches the path`);
+  });
+  await app.register(helmet);
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+  app.addHook("onResponse", (request, reply, done) => {
+    const { url: route, config } = request.routeOptions;
+    const level = config.auth === "gateway" && reply.statusCode < 400 ? "debug" : "info";
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log[level](
+      { method: request.method, route, statusCode: reply.statusCode, durationMs },
+      "Request completed",
+    );
+    done();
+  });
+  return app;
+}
