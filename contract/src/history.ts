@@ -1,15 +1,33 @@
 import { z } from "zod";
 import { fixSchema } from "./fixes";
+import { MAX_HISTORY_FIXES } from "./limits";
 import { timeRangeSchema, timestampSchema } from "./primitives";
 import { HOUR_MS } from "./time";
 
-export const fixHistorySchema = z.object({ fixes: z.array(fixSchema), isSimplified: z.boolean() });
+const segmentRange = { from: timestampSchema, to: timestampSchema };
+
+export const fixHistoryQuerySchema = timeRangeSchema.safeExtend({
+  /** Defaults to MAX_HISTORY_FIXES. */
+  maxFixCount: z.coerce.number().int().min(2).max(MAX_HISTORY_FIXES).optional(),
+});
+export type FixHistoryQuery = z.infer<typeof fixHistoryQuerySchema>;
+
+export const fixHistorySchema = z.object({
+  fixes: z.array(fixSchema),
+  isSimplified: z.boolean(),
+  /** The periods without data, oldest first. `from` and `to` are the `ts` of two adjacent elements of `fixes`. */
+  gaps: z.array(z.object(segmentRange)),
+});
 export type FixHistory = z.infer<typeof fixHistorySchema>;
 
 /** Longest range of GET /devices/:id/timeline: one calendar day that includes a clock change. */
 export const MAX_TIMELINE_RANGE_MS = 25 * HOUR_MS;
 
-const segmentRange = { from: timestampSchema, to: timestampSchema };
+export const timelineQuerySchema = timeRangeSchema.refine(
+  ({ from, to }) => !(Date.parse(to) - Date.parse(from) > MAX_TIMELINE_RANGE_MS),
+  { path: ["to"], error: `must be at most ${MAX_TIMELINE_RANGE_MS / HOUR_MS} hours after from` },
+);
+
 export const timelineSegmentSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("stop"),
