@@ -1,4 +1,4 @@
-import type { FixSource } from "@hereabouts/contract";
+import type { Alarm, FixSource } from "@hereabouts/contract";
 import type { Generated } from "kysely";
 
 export interface IngestTables {
@@ -31,6 +31,8 @@ export interface IngestTables {
     speedKmh: number | null;
     source: FixSource;
   };
+  /** Read through readRollupFixes. */
+  fixRollups: { deviceId: string; ts: Date; packedFixes: Buffer };
   healthReadings: {
     deviceId: string;
     ts: Date;
@@ -38,4 +40,5 @@ export interface IngestTables {
     value: number;
   };
   batteryReadings: { deviceId: string; ts: Date; batteryPct: number };
+  alarmReceipts: { deviceId: string; alarm: Alarm; reportedTsMs: number | null; receivedAt: Date };
 }

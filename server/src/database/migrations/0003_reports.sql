@@ -34,6 +34,15 @@ CREATE TABLE fixes (
   PRIMARY KEY (device_id, ts)
 ) PARTITION BY RANGE (ts);
 
+-- The first, last, northmost, southmost, eastmost and westmost fix of the 15 minutes that start at ts.
+-- ingest/fixRollups.ts defines the format of packed_fixes.
+CREATE TABLE fix_rollups (
+  device_id uuid NOT NULL,
+  ts timestamptz NOT NULL,
+  packed_fixes bytea NOT NULL,
+  PRIMARY KEY (device_id, ts)
+) PARTITION BY RANGE (ts);
+
 CREATE TABLE health_readings (
   device_id uuid NOT NULL,
   ts timestamptz NOT NULL,
@@ -48,4 +57,14 @@ CREATE TABLE battery_readings (
   ts timestamptz NOT NULL,
   battery_pct smallint NOT NULL,
   PRIMARY KEY (device_id, ts)
+) PARTITION BY RANGE (ts);
+
+-- One row per arrival of an alarm, duplicates included; the input of alarm de-duplication.
+CREATE TABLE alarm_receipts (
+  device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+  alarm text NOT NULL,
+  -- The report's ts before correction, in milliseconds since the epoch; null if it had none.
+  reported_ts_ms double precision,
+  received_at timestamptz NOT NULL,
+  UNIQUE NULLS NOT DISTINCT (device_id, alarm, reported_ts_ms, received_at)
 );
