@@ -1,9 +1,10 @@
 import type { AlertType } from "@hereabouts/contract";
-import type { Generated } from "kysely";
+import type { Generated, GeneratedAlways } from "kysely";
 
 export interface AlertTables {
   alerts: {
     id: Generated<string>;
+    sequenceNumber: GeneratedAlways<string>;
     deviceId: string;
     type: AlertType;
     ts: Date;
@@ -18,5 +19,8 @@ export interface AlertTables {
     lastSeenAt: Date | null;
     ackBy: string | null;
     ackAt: Date | null;
+    createdAt: Generated<Date>;
+    nextRepeatAt: Date | null;
   };
+  uptimePeriods: { id: string; startedAt: Date; endedAt: Date };
 }

@@ -14,6 +14,6 @@ export interface PushPayload {
 export type PushResult = { status: "sent" } | { status: "invalidToken" } | { status: "failed"; reason: string };
 
 export interface PushSender {
-  /** Resolves to one result per token, in the order of `tokens`. */
-  send(tokens: PushToken[], payload: PushPayload): Promise<PushResult[]>;
+  /** Resolves to one result per token, in the order of `tokens`. `signal` aborts when the caller stops waiting. */
+  send(tokens: PushToken[], payload: PushPayload, signal?: AbortSignal): Promise<PushResult[]>;
 }
