@@ -11,6 +11,7 @@ export class ApiClient {
   constructor(
     readonly baseUrl: string,
     readonly token?: string,
+    private readonly headers: Record<string, string> = {},
   ) {}
 
   /** Resolves for every HTTP status. */
@@ -18,6 +19,7 @@ export class ApiClient {
     const response = await fetch(this.baseUrl + path, {
       method,
       headers: {
+        ...this.headers,
         ...(this.token !== undefined && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && { "content-type": "application/json" }),
       },

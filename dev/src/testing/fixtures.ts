@@ -10,7 +10,7 @@ import {
   type Invite,
   type Report,
 } from "@hereabouts/contract";
-import { randomInt, randomUUID } from "node:crypto";
+import { randomBytes, randomInt, randomUUID } from "node:crypto";
 import { ApiClient } from "../standIns/ApiClient";
 import type { GatewayClient } from "../standIns/GatewayClient";
 
@@ -37,12 +37,17 @@ export function generateImei(): string {
   return `35${String(randomInt(1e13)).padStart(13, "0")}`;
 }
 
+/** Returns a client without a token and with its own forwarded address, so that it shares no per-address rate limit. */
+export function createAnonymousClient({ url }: Pick<ApiEndpoint, "url">): ApiClient {
+  return new ApiClient(url, undefined, { "x-forwarded-for": `10.${randomBytes(3).join(".")}` });
+}
+
 export async function createTestUser(
   { url }: ApiEndpoint,
   email = `user-${randomUUID().slice(0, 8)}@example.com`,
 ): Promise<TestUser> {
   const password = "test-password";
-  const { token, user } = await new ApiClient(url).fetchJson<AuthResponse>("POST", "/auth/register", {
+  const { token, user } = await createAnonymousClient({ url }).fetchJson<AuthResponse>("POST", "/auth/register", {
     email,
     password,
   });

@@ -1,5 +1,6 @@
 import { CODE_ALPHABET, CODE_LENGTH } from "@hereabouts/contract";
-import { hash, randomBytes, randomInt } from "node:crypto";
+import { createHmac, hash, randomBytes, randomInt } from "node:crypto";
+import type { ServerContext } from "../context";
 
 const TOKEN_BYTE_COUNT = 32;
 
@@ -14,4 +15,9 @@ export function generateCode(): string {
 
 export function hashSecret(secret: string): Buffer {
   return hash("sha256", secret, "buffer");
+}
+
+/** Hashes a low-entropy value with a key that the database does not hold, so that a dump cannot be brute-forced. */
+export function hashWithServerKey({ gatewayToken }: ServerContext, value: string): Buffer {
+  return createHmac("sha256", gatewayToken).update(value).digest();
 }

@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS } from "@hereabouts/contract";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
+import { publishChanges } from "../stream/publishChanges";
+import { lockAccountAndDevices } from "./accountLock";
 import { generateToken, hashSecret } from "./secrets";
 
 export interface Session {
@@ -41,4 +43,18 @@ export async function authenticateSession({ db, clock }: ServerContext, token: s
     await db.updateTable("sessions").set({ expiresAt }).where("id", "=", session.id).execute();
   }
   return { id: session.id, userId: session.userId };
+}
+
+/**
+ * Ends the sessions of `userId`, or only `sessionId` if it is given, with their push tokens, queued pushes and streams.
+ * The device locks exclude a concurrent alert, which would queue a push for a deleted session.
+ */
+export async function endSessions(transaction: Database, userId: string, sessionId?: string): Promise<void> {
+  await lockAccountAndDevices(transaction, userId);
+  const query = transaction.deleteFrom("sessions").where("userId", "=", userId).returning("id");
+  const sessions = await (sessionId ? query.where("id", "=", sessionId) : query).execute();
+  await publishChanges(
+    transaction,
+    sessions.map(({ id }) => ({ type: "sessionEnded", sessionId: id })),
+  );
 }

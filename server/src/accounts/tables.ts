@@ -17,4 +17,5 @@ export interface AccountTables {
     pushToken: string | null;
     pushPlatform: PushToken["platform"] | null;
   };
+  resetCodes: { userId: string; codeHash: Buffer; attemptCount: number; expiresAt: Date };
 }

@@ -1,21 +1,28 @@
 import { DEFAULT_LOW_BATTERY_PCT, DEFAULT_UPDATE_INTERVAL_SEC, type DeviceClaim } from "@hereabouts/contract";
+import { lockAccount } from "../accounts/accountLock";
 import type { Database } from "../database/connection";
 import { ApiError } from "../http/ApiError";
-import { publishChanges } from "../stream/publishChanges";
+import { addMember, requireDeviceCapacity } from "../sharing/members";
+import { lockTracker } from "../trackers/trackers";
 
-/** Creates a device for the tracker of `claim`, owned by `userId`, and returns its id. */
+/** Creates a device for the tracker of `claim` and returns its id. If `userId` already owns one, returns that id. */
 export async function claimTracker(
   transaction: Database,
   userId: string,
   claim: DeviceClaim,
   now: Date,
 ): Promise<string> {
-  const tracker = await transaction
-    .selectFrom("trackers")
-    .selectAll()
-    .where("imei", "=", claim.imei)
-    .forUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError("TRACKER_NOT_FOUND", "imei is not a registered tracker"));
+  await lockAccount(transaction, userId);
+  const tracker = await lockTracker(transaction, claim.imei);
+  if (tracker.device?.ownerId === userId) return tracker.device.id;
+  if (tracker.device) throw new ApiError("TRACKER_ALREADY_CLAIMED", "imei is claimed by another account");
+  await requireDeviceCapacity(transaction, userId);
+  const firstClaim = await transaction
+    .insertInto("claimedImeis")
+    .values({ imei: claim.imei })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("imei")
+    .executeTakeFirst();
   const { id: deviceId } = await transaction
     .insertInto("devices")
     .values({
@@ -25,14 +32,11 @@ export async function claimTracker(
       updateIntervalSec: DEFAULT_UPDATE_INTERVAL_SEC,
       lowBatteryPct: DEFAULT_LOW_BATTERY_PCT,
       claimedAt: now,
-      isReclaimed: tracker.wasClaimed,
+      isReclaimed: !firstClaim,
     })
-    .onConflict((conflict) => conflict.doNothing())
     .returning("id")
-    .executeTakeFirstOrThrow(() => new ApiError("TRACKER_ALREADY_CLAIMED", "imei is claimed by another account"));
-  await transaction.updateTable("trackers").set({ wasClaimed: true }).where("imei", "=", claim.imei).execute();
+    .executeTakeFirstOrThrow();
   await transaction.insertInto("deviceStates").values({ deviceId }).execute();
-  await transaction.insertInto("memberships").values({ deviceId, userId, role: "owner", createdAt: now }).execute();
-  await publishChanges(transaction, [{ type: "membershipsChanged", deviceId, userIds: [userId] }]);
+  await addMember(transaction, { deviceId, userId, role: "owner", createdAt: now });
   return deviceId;
 }

@@ -5,8 +5,9 @@ export interface DeviceTables {
     imei: string;
     protocolDeviceId: string;
     voicePlan: Generated<boolean>;
-    wasClaimed: Generated<boolean>;
   };
+  claimedImeis: { imei: string };
+  devicePhotos: { deviceId: string; jpeg: Buffer };
   devices: {
     id: Generated<string>;
     imei: string | null;

@@ -1,18 +1,22 @@
-import {
-  getDefaultProtocolDeviceId,
-  trackerParamsSchema,
-  trackerRegistrationSchema,
-  trackerSchema,
-} from "@hereabouts/contract";
-import { sql } from "kysely";
+import { trackerListSchema, trackerParamsSchema, trackerRegistrationSchema, trackerSchema } from "@hereabouts/contract";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { HttpApp } from "../http/createHttpApp";
+import { listTrackers, registerTracker, unregisterTracker } from "./trackers";
+
+const config = { auth: "gateway" } as const;
 
 export function registerTrackerRoutes(app: HttpApp, { db }: ServerContext): void {
+  app.get(
+    "/gateway/trackers",
+    { config, schema: { summary: "List the registered trackers", response: { 200: trackerListSchema } } },
+    async () => ({ trackers: await listTrackers(db) }),
+  );
+
   app.put(
     "/gateway/trackers/:imei",
     {
-      config: { auth: "gateway" },
+      config,
       schema: {
         summary: "Register a tracker",
         params: trackerParamsSchema,
@@ -20,13 +24,18 @@ export function registerTrackerRoutes(app: HttpApp, { db }: ServerContext): void
         response: { 200: trackerSchema },
       },
     },
-    ({ params: { imei }, body }) =>
-      db
-        .insertInto("trackers")
-        .values({ imei, protocolDeviceId: getDefaultProtocolDeviceId(imei), ...body })
-        .onConflict((conflict) => conflict.column("imei").doUpdateSet({ imei, ...body }))
-        .returning(["imei", "protocolDeviceId", "voicePlan"])
-        .returning(sql<boolean>`EXISTS (SELECT FROM devices WHERE devices.imei = trackers.imei)`.as("isClaimed"))
-        .executeTakeFirstOrThrow(),
+    ({ params, body }) => registerTracker(db, params.imei, body ?? {}),
+  );
+
+  app.delete(
+    "/gateway/trackers/:imei",
+    {
+      config,
+      schema: { summary: "Remove an unclaimed tracker", params: trackerParamsSchema, response: { 204: z.undefined() } },
+    },
+    async ({ params }, reply) => {
+      await db.transaction().execute((transaction) => unregisterTracker(transaction, params.imei));
+      return reply.status(204).send();
+    },
   );
 }

@@ -17,3 +17,31 @@ CREATE TABLE sessions (
   CHECK ((push_token IS NULL) = (push_platform IS NULL))
 );
 CREATE INDEX ON sessions (user_id);
+
+CREATE TABLE reset_codes (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  code_hash bytea NOT NULL,
+  attempt_count smallint NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- The outbox. A message is composed when it is sent, so that no row contains a reset code.
+CREATE TABLE queued_mails (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  kind text NOT NULL CHECK (kind IN ('passwordReset', 'accessEnded')),
+  recipient text NOT NULL,
+  device_name text,
+  attempt_count integer NOT NULL DEFAULT 0,
+  next_attempt_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL,
+  CHECK ((kind = 'accessEnded') = (device_name IS NOT NULL))
+);
+CREATE INDEX ON queued_mails (next_attempt_at);
+
+-- One row per counted attempt. It counts until expires_at, which makes the window a sliding one.
+CREATE TABLE rate_limit_attempts (
+  key_hash bytea NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON rate_limit_attempts (key_hash, expires_at);
+CREATE INDEX ON rate_limit_attempts (expires_at);

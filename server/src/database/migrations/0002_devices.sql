@@ -1,8 +1,12 @@
 CREATE TABLE trackers (
   imei text PRIMARY KEY,
   protocol_device_id text NOT NULL UNIQUE,
-  voice_plan boolean NOT NULL DEFAULT false,
-  was_claimed boolean NOT NULL DEFAULT false
+  voice_plan boolean NOT NULL DEFAULT false
+);
+
+-- Every IMEI that has had a claim. No foreign key: a row outlives the tracker's registration.
+CREATE TABLE claimed_imeis (
+  imei text PRIMARY KEY
 );
 
 -- One claim on a tracker. A removed device has no imei and no owner, and remains until its data is erased.
@@ -24,6 +28,12 @@ CREATE TABLE devices (
   CHECK ((removed_at IS NULL) = (imei IS NOT NULL) AND (removed_at IS NULL) = (owner_id IS NOT NULL))
 );
 CREATE INDEX ON devices (owner_id);
+CREATE INDEX ON devices (removed_at) WHERE removed_at IS NOT NULL;
+
+CREATE TABLE device_photos (
+  device_id uuid PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+  jpeg bytea NOT NULL
+);
 
 CREATE TABLE memberships (
   device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
@@ -33,6 +43,18 @@ CREATE TABLE memberships (
   PRIMARY KEY (device_id, user_id)
 );
 CREATE INDEX ON memberships (user_id);
+
+CREATE TABLE invites (
+  code text PRIMARY KEY,
+  device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+  email text NOT NULL,
+  role text NOT NULL CHECK (role IN ('manager', 'viewer')),
+  -- The state "expired" is derived from expires_at when an open invite is read.
+  state text NOT NULL DEFAULT 'open' CHECK (state IN ('open', 'used', 'revoked')),
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON invites (device_id);
+CREATE INDEX ON invites (email);
 
 CREATE TABLE commands (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,0 +1,40 @@
+import type { CommandRequest, GatewayCommand } from "@hereabouts/contract";
+import { sql } from "kysely";
+import type { Database } from "../database/connection";
+import { serializeCommand } from "./commandEvents";
+import { getExpiryCutoff, TIMEOUT_FAILURE } from "./failExpiredCommands";
+
+const MAX_LISTED_COMMANDS_PER_KIND = 10;
+
+/** Returns the newest commands of each kind, newest first. An expired one is failed before failExpiredCommands runs. */
+export async function listCommands(db: Database, deviceId: string, now: Date): Promise<CommandRequest[]> {
+  const rankedCommands = db
+    .selectFrom("commands")
+    .selectAll()
+    .select(sql<number>`row_number() OVER (PARTITION BY kind ORDER BY sequence_number DESC)`.as("rank"))
+    .where("deviceId", "=", deviceId);
+  const rows = await db
+    .selectFrom(rankedCommands.as("rankedCommands"))
+    .selectAll()
+    .where("rank", "<=", MAX_LISTED_COMMANDS_PER_KIND)
+    .orderBy("sequenceNumber", "desc")
+    .execute();
+  return rows.map((row) => {
+    const hasExpired = row.state === "pending" && row.createdAt <= getExpiryCutoff(now);
+    return serializeCommand(hasExpired ? { ...row, ...TIMEOUT_FAILURE } : row);
+  });
+}
+
+/** Returns the unexpired pending commands of all claimed trackers, oldest first. */
+export function listPendingCommands(db: Database, now: Date): Promise<GatewayCommand[]> {
+  return db
+    .selectFrom("commands")
+    .innerJoin("devices", "devices.id", "commands.deviceId")
+    .innerJoin("trackers", "trackers.imei", "devices.imei")
+    .select(["commands.id", "trackers.imei", "protocolDeviceId", "kind", "value"])
+    .where("state", "=", "pending")
+    .where("createdAt", ">", getExpiryCutoff(now))
+    .orderBy("sequenceNumber")
+    .$castTo<GatewayCommand>()
+    .execute();
+}

@@ -1,0 +1,3 @@
+export interface RateLimitTables {
+  rateLimitAttempts: { keyHash: Buffer; expiresAt: Date };
+}
