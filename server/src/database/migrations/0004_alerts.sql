@@ -38,7 +38,7 @@ CREATE TABLE alerts (
   next_repeat_at timestamptz
 );
 CREATE INDEX ON alerts (device_id, ts, sequence_number);
-CREATE INDEX alerts_pinned_idx ON alerts (device_id) WHERE ack_at IS NULL AND type IN ('sos', 'fall');
+CREATE INDEX alerts_pinned_idx ON alerts (device_id, ts, sequence_number) WHERE ack_at IS NULL AND type IN ('sos', 'fall');
 CREATE INDEX ON alerts (next_repeat_at) WHERE next_repeat_at IS NOT NULL;
 CREATE INDEX ON alerts (ack_by) WHERE ack_by IS NOT NULL;
 

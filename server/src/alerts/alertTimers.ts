@@ -1,0 +1,43 @@
+import { SECOND_MS } from "@hereabouts/contract";
+import type { ServerContext } from "../context";
+import type { HttpApp } from "../http/createHttpApp";
+import { startPushDelivery, stopPushDelivery } from "../push/sendDuePushes";
+import { repeatEmergencyAlerts } from "./repeatEmergencyAlerts";
+import { recordUptime } from "./uptime";
+
+const DEADLINE_POLL_INTERVAL_MS = SECOND_MS;
+const UPTIME_INTERVAL_MS = 10 * SECOND_MS;
+
+/** Runs `runTask` every `intervalMs`, except while its previous run is pending. */
+function startIntervalTask(
+  context: ServerContext,
+  runTask: (context: ServerContext, now: Date) => Promise<void>,
+  intervalMs: number,
+): NodeJS.Timeout {
+  let isPending = false;
+  return setInterval(() => {
+    if (isPending) return;
+    isPending = true;
+    context.backgroundTasks.startTask(runTask.name, () =>
+      runTask(context, context.clock.getNow()).finally(() => (isPending = false)),
+    );
+  }, intervalMs);
+}
+
+/** Polls the deadlines that need a finer resolution than the one minute of runDueTasks, while `app` is open. */
+export function registerAlertTimers(app: HttpApp, context: ServerContext): void {
+  const timers: NodeJS.Timeout[] = [];
+  app.addHook("onReady", (done) => {
+    timers.push(
+      setInterval(() => startPushDelivery(context), DEADLINE_POLL_INTERVAL_MS),
+      startIntervalTask(context, repeatEmergencyAlerts, DEADLINE_POLL_INTERVAL_MS),
+      startIntervalTask(context, recordUptime, UPTIME_INTERVAL_MS),
+    );
+    done();
+  });
+  app.addHook("onClose", (_app, done) => {
+    timers.forEach(clearInterval);
+    stopPushDelivery(context);
+    done();
+  });
+}

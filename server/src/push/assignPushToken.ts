@@ -1,0 +1,22 @@
+import type { PushToken } from "@hereabouts/contract";
+import { sql } from "kysely";
+import type { Database } from "../database/connection";
+
+/** Makes `token` the push token of `sessionId`, and removes it from the session that had it. */
+export function assignPushToken(db: Database, sessionId: string, { token, platform }: PushToken): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    // Serializes concurrent registrations of one token, which would otherwise violate its unique constraint.
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`pushToken:${token}`}, 0))`.execute(transaction);
+    await transaction
+      .updateTable("sessions")
+      .set({ pushToken: null, pushPlatform: null })
+      .where("pushToken", "=", token)
+      .where("id", "<>", sessionId)
+      .execute();
+    await transaction
+      .updateTable("sessions")
+      .set({ pushToken: token, pushPlatform: platform })
+      .where("id", "=", sessionId)
+      .execute();
+  });
+}
