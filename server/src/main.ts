@@ -3,10 +3,13 @@ import { readConfig } from "./config";
 import { createServer } from "./createServer";
 import { createLogger } from "./logger";
 import { createSmtpTransport } from "./mail/mailTransport";
+import { RelayPushSender } from "./push/RelayPushSender";
 
 async function runServer(): Promise<void> {
   const config = readConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
+  const { PUSH_RELAY_URL: relayUrl, IOS_BUNDLE_ID: iosBundleId } = config;
+  const pushSender = relayUrl && iosBundleId ? new RelayPushSender(relayUrl, iosBundleId) : null;
   const server = await createServer({
     databaseUrl: config.DATABASE_URL,
     gatewayToken: config.GATEWAY_TOKEN,
@@ -14,13 +17,14 @@ async function runServer(): Promise<void> {
     clock: systemClock,
     logger,
     mailTransport: createSmtpTransport(config.SMTP_URL, config.MAIL_FROM),
-    pushSender: null,
+    pushSender,
   });
   await server.app.listen({ host: config.HOST, port: config.PORT }).catch((error: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot listen on ${config.HOST}:${config.PORT}: ${error.code}. Free the port, or change HOST or PORT.`,
     );
   });
+  if (!pushSender) logger.warn("PUSH_RELAY_URL is not set: alerts appear in the app only");
   const signal = await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   logger.info({ signal }, "Shutting down");
   await server.close();

@@ -6,6 +6,7 @@ import {
   idParamsSchema,
   type Fence,
 } from "@hereabouts/contract";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { requireDeviceRole, runDeviceTransaction } from "../devices/authorization";
@@ -75,7 +76,7 @@ export function registerFenceRoutes(app: HttpApp, { db, clock }: ServerContext):
 
   app.delete(
     "/fences/:id",
-    { schema: { summary: "Delete a fence", params: idParamsSchema } },
+    { schema: { summary: "Delete a fence", params: idParamsSchema, response: { 204: z.undefined() } } },
     async ({ session, params }, reply) => {
       await runFenceTransaction(session.userId, params.id, deleteFence);
       return reply.status(204).send();

@@ -20,3 +20,8 @@ export function assignPushToken(db: Database, sessionId: string, { token, platfo
       .execute();
   });
 }
+
+export async function hasPushToken(db: Database, sessionId: string): Promise<boolean> {
+  const session = await db.selectFrom("sessions").select("pushToken").where("id", "=", sessionId).executeTakeFirst();
+  return Boolean(session?.pushToken);
+}
