@@ -30,11 +30,12 @@ export const reportSchema = z
   .partial();
 export type Report = z.infer<typeof reportSchema>;
 
+export const rejectionCodeSchema = z.enum(["VALIDATION_FAILED", "TRACKER_NOT_FOUND", "TRACKER_NOT_CLAIMED"]);
+export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
+
 export const ingestResultSchema = z.object({
   acceptedCount: z.int(),
-  rejectedReports: z.array(
-    z.object({ index: z.int(), code: z.enum(["VALIDATION_FAILED", "TRACKER_NOT_FOUND", "TRACKER_NOT_CLAIMED"]) }),
-  ),
+  rejectedReports: z.array(z.object({ index: z.int(), code: rejectionCodeSchema })),
 });
 export type IngestResult = z.infer<typeof ingestResultSchema>;
 

@@ -1,0 +1,131 @@
+import { MAX_REPORTS_PER_REQUEST, type RejectionCode } from "@hereabouts/contract";
+import { ApiError } from "../http/ApiError";
+import type { ParsedReport } from "./parseReport";
+
+/** The reports that were not stored, with the cause. */
+export type Rejections = Map<ParsedReport, RejectionCode>;
+
+/** Limit on queued and in-flight reports for a request without alarms. */
+export const QUEUE_CAPACITY = 20 * MAX_REPORTS_PER_REQUEST;
+const BATCH_SIZE = 500;
+const MAX_ROUTINE_TRANSACTIONS = 4;
+const MAX_ALARM_TRANSACTIONS = 2;
+
+interface PendingRequest {
+  remainingCount: number;
+  rejections: Rejections;
+  resolve(rejections: Rejections): void;
+  reject(error: unknown): void;
+}
+
+interface QueueEntry {
+  report: ParsedReport;
+  request: PendingRequest;
+}
+
+interface PriorityLevel {
+  /** In order of each tracker's oldest entry. A tracker is queued at one level at most. */
+  entriesByTracker: Map<string, QueueEntry[]>;
+  freeTransactionCount: number;
+}
+
+/**
+ * Coalesces the reports of concurrent requests into batches. Concurrent batches share no tracker, so they do not wait
+ * for each other's locks and a tracker's reports keep their order. Trackers with an alarm have their own transactions.
+ */
+export class IngestQueue {
+  private readonly alarmLevel: PriorityLevel = {
+    entriesByTracker: new Map(),
+    freeTransactionCount: MAX_ALARM_TRANSACTIONS,
+  };
+  private readonly routineLevel: PriorityLevel = {
+    entriesByTracker: new Map(),
+    freeTransactionCount: MAX_ROUTINE_TRANSACTIONS,
+  };
+  private readonly inFlightTrackers = new Set<string>();
+  private pendingReportCount = 0;
+  private scheduledDispatch: NodeJS.Immediate | null = null;
+
+  constructor(private readonly ingestBatch: (reports: ParsedReport[]) => Promise<Rejections>) {}
+
+  /**
+   * Resolves after all `reports` are committed, or throws UNAVAILABLE if the queue is full. The capacity doubles for a
+   * request with an alarm and triples for one with only alarms. The alarms of a refused request are submitted alone.
+   */
+  async submitReports(reports: ParsedReport[]): Promise<Rejections> {
+    if (reports.length === 0) return new Map();
+    const alarmReports = reports.filter((report) => report.alarms.length > 0);
+    const capacityFactor = 1 + Number(alarmReports.length > 0) + Number(alarmReports.length === reports.length);
+    if (this.pendingReportCount + reports.length > capacityFactor * QUEUE_CAPACITY) {
+      if (alarmReports.length < reports.length) await this.submitReports(alarmReports);
+      throw new ApiError("UNAVAILABLE", "The ingest queue is full", { retryAfterSec: 1 });
+    }
+    return new Promise((resolve, reject) => {
+      const request: PendingRequest = { remainingCount: reports.length, rejections: new Map(), resolve, reject };
+      for (const report of reports) this.enqueueEntry({ report, request });
+      this.scheduleDispatch();
+    });
+  }
+
+  private enqueueEntry(entry: QueueEntry): void {
+    const { trackerKey, alarms } = entry.report;
+    const alarmEntries = this.alarmLevel.entriesByTracker.get(trackerKey);
+    const entries = alarmEntries ?? this.routineLevel.entriesByTracker.get(trackerKey) ?? [];
+    entries.push(entry);
+    this.pendingReportCount += 1;
+    if (alarmEntries || alarms.length > 0) {
+      this.routineLevel.entriesByTracker.delete(trackerKey);
+      this.alarmLevel.entriesByTracker.set(trackerKey, entries);
+    } else {
+      this.routineLevel.entriesByTracker.set(trackerKey, entries);
+    }
+  }
+
+  /** Defers the dispatch, so that all requests of one event loop iteration share a batch. */
+  private scheduleDispatch(): void {
+    this.scheduledDispatch ??= setImmediate(() => {
+      this.scheduledDispatch = null;
+      this.dispatchBatches(this.alarmLevel);
+      this.dispatchBatches(this.routineLevel);
+    });
+  }
+
+  private dispatchBatches(level: PriorityLevel): void {
+    while (level.freeTransactionCount > 0) {
+      const batch = this.dequeueBatch(level);
+      if (batch.length === 0) return;
+      void this.runBatch(level, batch);
+    }
+  }
+
+  private dequeueBatch({ entriesByTracker }: PriorityLevel): QueueEntry[] {
+    const batch: QueueEntry[] = [];
+    for (const [trackerKey, entries] of entriesByTracker) {
+      if (this.inFlightTrackers.has(trackerKey)) continue;
+      this.inFlightTrackers.add(trackerKey);
+      entriesByTracker.delete(trackerKey);
+      for (const entry of entries) batch.push(entry);
+      if (batch.length >= BATCH_SIZE) break;
+    }
+    return batch;
+  }
+
+  private async runBatch(level: PriorityLevel, batch: QueueEntry[]): Promise<void> {
+    level.freeTransactionCount -= 1;
+    try {
+      const rejections = await this.ingestBatch(batch.map((entry) => entry.report));
+      for (const { report, request } of batch) {
+        const code = rejections.get(report);
+        if (code) request.rejections.set(report, code);
+        request.remainingCount -= 1;
+        if (request.remainingCount === 0) request.resolve(request.rejections);
+      }
+    } catch (error) {
+      for (const { request } of batch) request.reject(error);
+    }
+    for (const { report } of batch) this.inFlightTrackers.delete(report.trackerKey);
+    this.pendingReportCount -= batch.length;
+    level.freeTransactionCount += 1;
+    this.scheduleDispatch();
+  }
+}

@@ -1,0 +1,139 @@
+import type { Alarm, AlertType } from "@hereabouts/contract";
+import { evaluateFence, isUsableFix } from "../fences/evaluateFence";
+import type { BatchChanges } from "./batchChanges";
+import type { DeviceSnapshot, FenceSnapshot } from "./deviceSnapshots";
+import { evaluateAlarm, type AlarmHistory } from "./evaluateAlarm";
+import { evaluateBattery } from "./evaluateBattery";
+import { getBucketStartMs, type TimedFix } from "./fixRollups";
+import type { ParsedReport } from "./parseReport";
+import { getValueTimeMs, type ReportTime } from "./resolveReportTime";
+
+const HEALTH_KINDS = ["stepDelta", "cumulativeStepCount", "heartRate"] as const;
+
+function isNewer(timeMs: number, previousTimeMs: number | null | undefined): boolean {
+  return timeMs > (previousTimeMs ?? -Infinity);
+}
+
+/** Runs the rules over the reports of one device, without I/O: updates `device` and appends to `changes`. */
+export class ReportApplier {
+  private healthTsMs: number | null = null;
+
+  constructor(
+    private readonly device: DeviceSnapshot,
+    private readonly changes: BatchChanges,
+    private readonly alarmHistory: AlarmHistory = { receipts: [], sosTimesMs: [] },
+  ) {}
+
+  /** Applies `reports` in time order, each kind of data against the newest time of that kind. */
+  applyReports(reports: ParsedReport[]): void {
+    for (const report of reports.toSorted((left, right) => left.time.tsMs - right.time.tsMs)) {
+      const { time, batteryPct, firmware } = report;
+      const fix = report.fix && { ...report.fix, tsMs: getValueTimeMs(time, this.device.lastFix?.tsMs) };
+      this.applyArrival(time);
+      if (fix) this.applyFix(fix);
+      if (batteryPct !== undefined) this.applyBattery(batteryPct, time);
+      if (firmware !== undefined) this.applyFirmware(firmware, time);
+      this.applyHealth(report);
+      if (fix) this.applyFences(fix, time);
+      for (const alarm of report.alarms) this.applyAlarm(alarm, time, fix);
+    }
+  }
+
+  private applyArrival({ receivedAtMs }: ReportTime): void {
+    const { device, changes } = this;
+    if (!isNewer(receivedAtMs, device.lastSeenAtMs)) return;
+    if (device.lastSeenAtMs === null) changes.firstReportDeviceIds.push(device.id);
+    device.lastSeenAtMs = receivedAtMs;
+    device.isReportTimeoutArmed = true;
+    changes.changedDevices.add(device);
+  }
+
+  private applyFix(fix: TimedFix): void {
+    const { device, changes } = this;
+    const { id: deviceId, lastFix: previousFix } = device;
+    changes.fixes.push({ deviceId, fix });
+    // Every bucket before that of the newest fix has a current rollup.
+    if (previousFix && getBucketStartMs(deviceId, previousFix.tsMs) !== getBucketStartMs(deviceId, fix.tsMs)) {
+      changes.dueRollups.push({ deviceId, tsMs: Math.min(previousFix.tsMs, fix.tsMs) });
+    }
+    if (!isNewer(fix.tsMs, previousFix?.tsMs)) return;
+    device.lastFix = fix;
+    changes.changedDevices.add(device);
+  }
+
+  private applyFences(fix: TimedFix, time: ReportTime): void {
+    const { device, changes } = this;
+    if (!isUsableFix(fix) || !isNewer(fix.tsMs, device.usableFix?.tsMs)) return;
+    device.usableFix = fix;
+    changes.changedDevices.add(device);
+    for (const fence of device.fences) {
+      const { lastInside, isEnterArmed, hasExited, hasEntered } = evaluateFence(fence, fix);
+      if (lastInside === fence.lastInside && isEnterArmed === fence.isEnterArmed) continue;
+      changes.changedFences.set(Object.assign(fence, { lastInside, isEnterArmed }), device.id);
+      if (hasExited && fence.alertsOn) this.raiseAlert("fenceExit", time, fix, fence);
+      if (hasEntered && fence.enterAlertsOn) this.raiseAlert("fenceEnter", time, fix, fence);
+    }
+  }
+
+  private applyBattery(batteryPct: number, time: ReportTime): void {
+    const { device, changes } = this;
+    const tsMs = getValueTimeMs(time, device.batteryTsMs);
+    // Trackers count in seconds. Of two levels with the same time the lower one counts, in either order.
+    const isLowerAtSameTime = tsMs === device.batteryTsMs && batteryPct < (device.batteryPct ?? 0);
+    if (!isNewer(tsMs, device.batteryTsMs) && !isLowerAtSameTime) return;
+    if (batteryPct !== device.batteryPct) changes.batteryReadings.push({ deviceId: device.id, tsMs, batteryPct });
+    const { isLowBatteryArmed, hasBecomeLow } = evaluateBattery(device, batteryPct);
+    device.batteryTsMs = tsMs;
+    device.batteryPct = batteryPct;
+    device.isLowBatteryArmed = isLowBatteryArmed;
+    changes.changedDevices.add(device);
+    if (hasBecomeLow) this.raiseAlert("lowBattery", time, device.lastFix);
+  }
+
+  private applyFirmware(firmware: string, time: ReportTime): void {
+    const { device, changes } = this;
+    const tsMs = getValueTimeMs(time, device.firmwareTsMs);
+    if (!isNewer(tsMs, device.firmwareTsMs)) return;
+    device.firmwareTsMs = tsMs;
+    device.firmware = firmware;
+    changes.changedDevices.add(device);
+  }
+
+  private applyHealth(report: ParsedReport): void {
+    const tsMs = getValueTimeMs(report.time, this.healthTsMs);
+    for (const kind of HEALTH_KINDS) {
+      const value = report[kind];
+      if (value === undefined) continue;
+      this.changes.healthReadings.push({ deviceId: this.device.id, tsMs, kind, value });
+      this.healthTsMs = tsMs;
+    }
+  }
+
+  private applyAlarm(alarm: Alarm, time: ReportTime, fix: TimedFix | undefined): void {
+    const { device, changes, alarmHistory } = this;
+    const type = evaluateAlarm(alarmHistory, alarm, time);
+    const receipt = { deviceId: device.id, alarm, reportedTsMs: time.reportedTsMs, receivedAtMs: time.receivedAtMs };
+    alarmHistory.receipts.push(receipt);
+    changes.alarmReceipts.push(receipt);
+    if (!type) return;
+    if (type === "sos") alarmHistory.sosTimesMs.push(time.tsMs);
+    if (!fix) changes.fixRequestDeviceIds.add(device.id);
+    this.raiseAlert(type, time, fix ?? device.lastFix);
+  }
+
+  private raiseAlert(type: AlertType, time: ReportTime, position: TimedFix | null, fence?: FenceSnapshot): void {
+    this.changes.alerts.push({
+      deviceId: this.device.id,
+      type,
+      ts: new Date(time.tsMs),
+      receivedAt: new Date(time.receivedAtMs),
+      lat: position?.lat,
+      lng: position?.lng,
+      accuracyM: position?.accuracyM,
+      positionTs: position && new Date(position.tsMs),
+      fenceId: fence?.id,
+      fenceName: fence?.name,
+      batteryPct: this.device.batteryPct,
+    });
+  }
+}
