@@ -15,7 +15,19 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH, { abort: true }).check(z.email());
+export const emailSchema = z
+  .string()
+  // Pasted text contains invisible format characters, and smart punctuation replaces the apostrophe.
+  .overwrite((text) =>
+    text
+      .normalize("NFKC")
+      .replace(/\p{Cf}/gu, "")
+      .replace(/’/g, "'"),
+  )
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .check(z.email());
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 /** A device or fence name. Control characters become spaces; the length is counted in code points. */

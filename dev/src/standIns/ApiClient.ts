@@ -14,16 +14,16 @@ export class ApiClient {
     private readonly headers: Record<string, string> = {},
   ) {}
 
-  /** Resolves for every HTTP status. */
+  /** Resolves for every HTTP status. A FormData `body` is sent as multipart, and any other as JSON. */
   async sendRequest<Body = ErrorResponse>(method: string, path: string, body?: unknown): Promise<ApiResponse<Body>> {
     const response = await fetch(this.baseUrl + path, {
       method,
       headers: {
         ...this.headers,
         ...(this.token !== undefined && { authorization: `Bearer ${this.token}` }),
-        ...(body !== undefined && { "content-type": "application/json" }),
+        ...(body !== undefined && !(body instanceof FormData) && { "content-type": "application/json" }),
       },
-      body: JSON.stringify(body),
+      body: body instanceof FormData ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get("content-type")?.startsWith("application/json");
     return {

@@ -2,6 +2,7 @@ import type { CommandPayload, CommandRequest } from "@hereabouts/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
 import { publishCommands, serializeCommand } from "./commandEvents";
+import { getExpiryCutoff } from "./failExpiredCommands";
 
 export type NewCommand = CommandPayload & { deviceId: string };
 
@@ -19,7 +20,10 @@ export async function createCommands(
   const kinds = commands.map((command) => command.kind);
   const supersededRows = await transaction
     .updateTable("commands")
-    .set({ state: "failed", failureReason: "superseded" })
+    .set({
+      state: "failed",
+      failureReason: sql`CASE WHEN created_at <= ${getExpiryCutoff(now)} THEN 'timeout' ELSE 'superseded' END`,
+    })
     .where("state", "=", "pending")
     .where(sql<boolean>`(device_id, kind) IN (SELECT * FROM unnest(${deviceIds}::uuid[], ${kinds}::text[]))`)
     .returningAll()

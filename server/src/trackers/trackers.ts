@@ -24,18 +24,28 @@ export function listTrackers(db: Database): Promise<Tracker[]> {
 /** Registers `imei`. For a registered tracker, changes only the fields that `registration` contains. */
 export async function registerTracker(db: Database, imei: string, registration: TrackerRegistration): Promise<Tracker> {
   const values = { imei, protocolDeviceId: getDefaultProtocolDeviceId(imei), ...registration };
-  try {
-    return await db
-      .insertInto("trackers")
-      .values(values)
-      .onConflict((conflict) => conflict.column("imei").doUpdateSet({ imei, ...registration }))
-      .returning(TRACKER_COLUMNS)
-      .executeTakeFirstOrThrow();
-  } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    const message = `protocolDeviceId ${values.protocolDeviceId} belongs to another tracker`;
-    throw new ApiError("PROTOCOL_DEVICE_ID_CONFLICT", message);
-  }
+  const createConflictError = (): ApiError =>
+    new ApiError(
+      "PROTOCOL_DEVICE_ID_CONFLICT",
+      `protocolDeviceId ${values.protocolDeviceId} belongs to another tracker`,
+    );
+  // An upsert on imei alone would fail on the protocolDeviceId index when the same tracker is inserted concurrently.
+  const newTracker = await db
+    .insertInto("trackers")
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(TRACKER_COLUMNS)
+    .executeTakeFirst();
+  if (newTracker) return newTracker;
+  return db
+    .updateTable("trackers")
+    .set({ imei, ...registration })
+    .where("imei", "=", imei)
+    .returning(TRACKER_COLUMNS)
+    .executeTakeFirstOrThrow(createConflictError)
+    .catch((error: unknown) => {
+      throw isUniqueViolation(error) ? createConflictError() : error;
+    });
 }
 
 /** Locks the tracker against concurrent claims and removal. Throws TRACKER_NOT_FOUND unless `imei` is registered. */
