@@ -28,7 +28,7 @@ export class ReportApplier {
   applyReports(reports: ParsedReport[]): void {
     for (const report of reports.toSorted((left, right) => left.time.tsMs - right.time.tsMs)) {
       const { time, batteryPct, firmware } = report;
-      const fix = report.fix && { ...report.fix, tsMs: getValueTimeMs(time, this.device.lastFix?.tsMs) };
+      const fix = report.fix && { tsMs: getValueTimeMs(time, this.device.lastFix?.tsMs), ...report.fix };
       this.applyArrival(time);
       if (fix) this.applyFix(fix);
       if (batteryPct !== undefined) this.applyBattery(batteryPct, time);

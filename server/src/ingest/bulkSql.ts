@@ -1,24 +1,48 @@
 import { sql, type RawBuilder } from "kysely";
+import pg from "pg";
 import type { Database } from "../database/connection";
 
-type ColumnValue = string | number | boolean | null | undefined;
+type Nullable<Value> = Value | null | undefined;
 
-/** The PostgreSQL type of a column and the getter of its value. A timestamptz is given in milliseconds since the epoch. */
-type ColumnSource<Row> = [type: string, getValue: (row: Row) => ColumnValue];
+/** The type of a column and the getter of its value. A "timeMs" is a timestamptz in milliseconds since the epoch. */
+type ColumnSource<Row> =
+  | [type: "number" | "timeMs", getValue: (row: Row) => Nullable<number>]
+  | [type: "uuid" | "text" | "bool", getValue: (row: Row) => Nullable<string | boolean>];
 
 /** Returns an array parameter. JSON and array literals agree for all values except strings with control characters. */
-export function encodeArray(values: ColumnValue[], type: string): RawBuilder<unknown> {
+export function encodeArray(values: Nullable<string | boolean>[], type: string): RawBuilder<unknown> {
   return sql`${`{${JSON.stringify(values).slice(1, -1)}}`}::${sql.raw(type)}[]`;
 }
 
-/** Returns a SELECT of `rows` that has one array parameter per column. */
-export function selectRows<Row>(rows: Row[], columns: Record<string, ColumnSource<Row>>): RawBuilder<unknown> {
-  const selections = Object.entries(columns).map(([name, [type, getValue]]) =>
-    type === "timestamptz"
-      ? sql`to_timestamp(unnest(${encodeArray(rows.map(getValue), "int8")}) / 1000::float8) AS ${sql.raw(name)}`
-      : sql`unnest(${encodeArray(rows.map(getValue), type)}) AS ${sql.raw(name)}`,
-  );
-  return sql`SELECT ${sql.join(selections)}`;
+/** Returns `values` in PostgreSQL's binary format of float8[], which saves formatting and parsing each number. */
+function encodeFloatArray(values: Nullable<number>[]): Buffer {
+  // Dimension count, null flag, element type, length, lower bound.
+  const header = [1, 1, pg.types.builtins.FLOAT8, values.length, 1];
+  const buffer = Buffer.allocUnsafe(4 * header.length + 12 * values.length);
+  let offset = 0;
+  for (const field of header) offset = buffer.writeInt32BE(field, offset);
+  for (const value of values) {
+    offset = buffer.writeInt32BE(typeof value === "number" ? 8 : -1, offset);
+    if (typeof value === "number") offset = buffer.writeDoubleBE(value, offset);
+  }
+  return buffer.subarray(0, offset);
+}
+
+function selectColumn<Row>(rows: Row[], [type, getValue]: ColumnSource<Row>): RawBuilder<unknown> {
+  switch (type) {
+    case "number":
+      return sql`unnest(${encodeFloatArray(rows.map(getValue))}::float8[])`;
+    case "timeMs":
+      return sql`to_timestamp(unnest(${encodeFloatArray(rows.map(getValue))}::float8[]) / 1000)`;
+    default:
+      return sql`unnest(${encodeArray(rows.map(getValue), type)})`;
+  }
+}
+
+/** Returns a FROM item named input that yields `rows` from one array parameter per column. */
+export function buildInputTable<Row>(rows: Row[], columns: Record<string, ColumnSource<Row>>): RawBuilder<unknown> {
+  const selections = Object.values(columns).map((source) => selectColumn(rows, source));
+  return sql`(SELECT ${sql.join(selections)}) AS input (${sql.raw(Object.keys(columns).join())})`;
 }
 
 /** Returns an INSERT that skips the rows whose key exists, or null if `rows` is empty. */
@@ -29,7 +53,7 @@ export function buildInsert<Row>(
 ): RawBuilder<unknown> | null {
   if (rows.length === 0) return null;
   const target = sql.raw(`${table} (${Object.keys(columns).join()})`);
-  return sql`INSERT INTO ${target} ${selectRows(rows, columns)} ON CONFLICT DO NOTHING`;
+  return sql`INSERT INTO ${target} SELECT * FROM ${buildInputTable(rows, columns)} ON CONFLICT DO NOTHING`;
 }
 
 /** Returns an UPDATE that matches rows by the first of `columns`, or null if `rows` is empty. */
@@ -41,7 +65,7 @@ export function buildUpdate<Row>(
   if (rows.length === 0) return null;
   const [key, ...names] = Object.keys(columns);
   const target = sql.raw(`${table} SET ${names.map((name) => `${name} = input.${name}`).join()}`);
-  return sql`UPDATE ${target} FROM (${selectRows(rows, columns)}) AS input WHERE ${sql.raw(`${table}.${key} = input.${key}`)}`;
+  return sql`UPDATE ${target} FROM ${buildInputTable(rows, columns)} WHERE ${sql.raw(`${table}.${key} = input.${key}`)}`;
 }
 
 /** Executes `statements` in one round trip. No statement sees the rows that another one writes. */

@@ -26,7 +26,8 @@ export interface DeviceSnapshot {
 }
 
 /** Omits removed devices. The caller holds the devices' locks. */
-export function loadDeviceSnapshots(transaction: Database, deviceIds: string[]): Promise<DeviceSnapshot[]> {
+export async function loadDeviceSnapshots(transaction: Database, deviceIds: string[]): Promise<DeviceSnapshot[]> {
+  if (deviceIds.length === 0) return [];
   return queryJsonRows(
     transaction,
     sql<DeviceSnapshot>`

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
-import { queryJsonRows, selectEpochMs, selectRows } from "./bulkSql";
+import { queryJsonRows, selectEpochMs, buildInputTable } from "./bulkSql";
 import type { DeviceSnapshot } from "./deviceSnapshots";
 import { SOS_ENDED_WINDOW_MS, type AlarmHistory } from "./evaluateAlarm";
 import type { ParsedReport } from "./parseReport";
@@ -15,11 +15,11 @@ export async function loadAlarmHistories(
     for (const report of reports) if (report.alarms.length > 0) alarmReports.push({ ...report, deviceId: device.id });
   }
   if (alarmReports.length === 0) return new Map();
-  const input = selectRows(alarmReports, {
+  const input = buildInputTable(alarmReports, {
     id: ["uuid", (report) => report.deviceId],
-    ts: ["timestamptz", (report) => report.time.tsMs],
-    window_start: ["timestamptz", (report) => report.time.tsMs - SOS_ENDED_WINDOW_MS],
-    reported_ts_ms: ["float8", (report) => report.time.reportedTsMs],
+    ts: ["timeMs", (report) => report.time.tsMs],
+    window_start: ["timeMs", (report) => report.time.tsMs - SOS_ENDED_WINDOW_MS],
+    reported_ts_ms: ["number", (report) => report.time.reportedTsMs],
   });
   const rows = await queryJsonRows(
     transaction,
@@ -35,7 +35,7 @@ export async function loadAlarmHistories(
         ) AS "sosTimesMs"
       FROM (
         SELECT id, min(window_start) AS window_start, max(ts) AS window_end, array_agg(reported_ts_ms) AS reported_times_ms
-        FROM (${input}) AS input GROUP BY id
+        FROM ${input} GROUP BY id
       ) AS device`,
   );
   return new Map(rows.map(({ id, ...history }) => [id, history]));

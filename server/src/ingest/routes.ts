@@ -6,6 +6,7 @@ import type { HttpApp } from "../http/createHttpApp";
 import { ingestBatch } from "./ingestBatch";
 import { IngestQueue } from "./IngestQueue";
 import { parseReport } from "./parseReport";
+import { SnapshotCache } from "./SnapshotCache";
 
 /** Documents the shape of a report without enforcing it, so that an invalid report does not fail its request. */
 const bodySchema = z.object({
@@ -15,7 +16,8 @@ const bodySchema = z.object({
 });
 
 export function registerIngestRoutes(app: HttpApp, context: ServerContext): void {
-  const queue = new IngestQueue((reports) => ingestBatch(context, reports));
+  const cache = new SnapshotCache();
+  const queue = new IngestQueue((reports) => ingestBatch(context, cache, reports));
   app.post(
     "/gateway/reports",
     {

@@ -1,0 +1,39 @@
+import type { Database } from "../database/connection";
+import type { DeviceSnapshot } from "./deviceSnapshots";
+import type { Rejections } from "./IngestQueue";
+import { findRegisteredTrackers, lockTrackerDevices } from "./lockTrackerDevices";
+import type { ParsedReport } from "./parseReport";
+import type { SnapshotCache } from "./SnapshotCache";
+
+export interface ReportAssignment {
+  reportsByDevice: Map<DeviceSnapshot, ParsedReport[]>;
+  rejections: Rejections;
+}
+
+/** Locks the devices of `reports`, and assigns each report to its device or rejects it. */
+export async function assignReports(
+  transaction: Database,
+  cache: SnapshotCache,
+  reports: ParsedReport[],
+): Promise<ReportAssignment> {
+  const listKeys = (items: ParsedReport[]): string[] => [...new Set(items.map((report) => report.trackerKey))];
+  const { transactionId, lockedDevices } = await lockTrackerDevices(transaction, listKeys(reports));
+  const devicesById = await cache.acquireSnapshots(transaction, transactionId, lockedDevices);
+  const devicesByKey = new Map(lockedDevices.map(({ key, id }) => [key, devicesById.get(id)]));
+
+  const reportsByDevice = new Map<DeviceSnapshot, ParsedReport[]>();
+  const rejectedReports: ParsedReport[] = [];
+  for (const report of reports) {
+    const device = devicesByKey.get(report.trackerKey);
+    if (!device || report.time.tsMs < (device.reclaimedAtMs ?? -Infinity)) rejectedReports.push(report);
+    else if (reportsByDevice.has(device)) reportsByDevice.get(device)?.push(report);
+    else reportsByDevice.set(device, [report]);
+  }
+
+  const registeredKeys = await findRegisteredTrackers(transaction, listKeys(rejectedReports));
+  const rejections: Rejections = new Map();
+  for (const report of rejectedReports) {
+    rejections.set(report, registeredKeys.has(report.trackerKey) ? "TRACKER_NOT_CLAIMED" : "TRACKER_NOT_FOUND");
+  }
+  return { reportsByDevice, rejections };
+}

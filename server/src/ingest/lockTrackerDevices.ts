@@ -1,0 +1,54 @@
+import { sql, type RawBuilder } from "kysely";
+import type { Database } from "../database/connection";
+import { encodeArray } from "./bulkSql";
+import { PROTOCOL_KEY_PREFIX } from "./parseReport";
+
+export interface LockedDevice {
+  key: string;
+  id: string;
+  /** The id of the transaction that last wrote the device's state row. */
+  version: string;
+}
+
+interface LockResult {
+  transactionId: string;
+  lockedDevices: LockedDevice[];
+}
+
+/** Returns a SELECT of each key with its IMEI. It omits an unknown protocolDeviceId, but not an unknown IMEI. */
+function selectImeis(trackerKeys: string[]): RawBuilder<unknown> {
+  const imeis = trackerKeys.filter((key) => !key.startsWith(PROTOCOL_KEY_PREFIX));
+  const imeiSelection = sql`SELECT imei AS key, imei FROM unnest(${encodeArray(imeis, "text")}) AS imei`;
+  if (imeis.length === trackerKeys.length) return imeiSelection;
+  const protocolDeviceIds = trackerKeys
+    .filter((key) => key.startsWith(PROTOCOL_KEY_PREFIX))
+    .map((key) => key.slice(PROTOCOL_KEY_PREFIX.length));
+  return sql`${imeiSelection} UNION ALL
+    SELECT ${PROTOCOL_KEY_PREFIX} || protocol_device_id, imei
+    FROM unnest(${encodeArray(protocolDeviceIds, "text")}) AS protocol_device_id JOIN trackers USING (protocol_device_id)`;
+}
+
+/**
+ * Finds the devices of the claimed trackers among `trackerKeys` and takes their locks, in the order of lockDevices.
+ * The same round trip makes the planner prefer index lookups to table scans for the rest of the transaction.
+ */
+export async function lockTrackerDevices(transaction: Database, trackerKeys: string[]): Promise<LockResult> {
+  const { rows } = await sql<LockResult>`
+    WITH claims AS MATERIALIZED (
+      SELECT key, (SELECT id FROM devices WHERE imei = input.imei) FROM (${selectImeis(trackerKeys)}) AS input
+    )
+    SELECT pg_current_xact_id()::xid AS transaction_id, coalesce(json_agg(device), '[]') AS locked_devices,
+      set_config('jit', 'off', true) AS jit, set_config('random_page_cost', '1', true) AS random_page_cost
+    FROM (
+      SELECT key, id, device_states.xmin AS version FROM claims JOIN device_states ON device_id = id
+      ORDER BY id FOR NO KEY UPDATE OF device_states
+    ) AS device`.execute(transaction);
+  return rows[0] as LockResult;
+}
+
+export async function findRegisteredTrackers(db: Database, trackerKeys: string[]): Promise<Set<string>> {
+  if (trackerKeys.length === 0) return new Set();
+  const { rows } = await sql<{ key: string }>`
+    SELECT key FROM (${selectImeis(trackerKeys)}) AS input JOIN trackers USING (imei)`.execute(db);
+  return new Set(rows.map((row) => row.key));
+}
