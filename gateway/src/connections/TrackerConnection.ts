@@ -1,0 +1,151 @@
+import type { GatewayCommand, Report } from "@hereabouts/contract";
+import type { Socket } from "node:net";
+import { CommandChannel } from "../commands/CommandChannel";
+import type { CommandDispatcher } from "../commands/CommandDispatcher";
+import type { GatewayContext } from "../context";
+import { isImei, ProtocolError, type Message, type Protocol } from "../protocols/protocol";
+import type { ReportQueue } from "../reports/ReportQueue";
+import type { Connection, ConnectionRegistry } from "./ConnectionRegistry";
+import { FrameReader, type FrameListener } from "./FrameReader";
+
+/** `firmware` is the only field of unbounded length. This limit keeps a report under 1 KB, and a batch under 1 MB. */
+const MAX_FIRMWARE_LENGTH = 100;
+
+export interface ConnectionContext extends GatewayContext {
+  registry: ConnectionRegistry;
+  reportQueue: ReportQueue;
+  commandDispatcher: CommandDispatcher;
+}
+
+/** One tracker's TCP connection: queues the reports of its frames, and writes replies and commands. */
+export class TrackerConnection<Frame> implements Connection, FrameListener<Frame> {
+  trackerId?: string;
+  private readonly frameReader: FrameReader<Frame>;
+  private commandChannel?: CommandChannel<Frame>;
+  private closeAtMs: number;
+  private queuedReportCount = 0;
+  private firmware?: string;
+
+  constructor(
+    private readonly context: ConnectionContext,
+    private readonly protocol: Protocol<Frame>,
+    private readonly socket: Socket,
+  ) {
+    const { limits, registry } = context;
+    this.frameReader = new FrameReader(protocol.createFramer(), limits.frameStallTimeoutMs, this);
+    this.closeAtMs = performance.now() + limits.identificationTimeoutMs;
+    socket.on("data", (chunk) => {
+      this.frameReader.readChunk(chunk, performance.now());
+      if (this.queuedReportCount > limits.throttleReportCount) socket.pause();
+    });
+    socket.on("error", (error) => this.close(error.message));
+    socket.on("close", () => {
+      this.stopReading();
+      registry.removeConnection(this);
+    });
+  }
+
+  setPendingCommands(commands: GatewayCommand[], nowMs: number): void {
+    this.commandChannel?.setPendingCommands(commands, nowMs);
+  }
+
+  checkDeadlines(nowMs: number): void {
+    if (this.socket.isPaused()) this.socket.resume();
+    else this.frameReader.checkDeadlines(nowMs);
+    this.commandChannel?.checkDeadlines(nowMs);
+    if (nowMs < this.closeAtMs) return;
+    if (this.trackerId) this.close("idle timeout");
+    else if (this.socket.bytesRead === 0) this.close("identification timeout");
+    else
+      this.handleError(
+        new ProtocolError("Unsupported format: no valid frame with a tracker id; check the tracker's port"),
+      );
+  }
+
+  stopReading(): void {
+    this.frameReader.stopReading(performance.now());
+  }
+
+  close(reason: string): void {
+    this.context.logger.debug({ trackerId: this.trackerId, reason }, "Closing a connection");
+    this.socket.destroy();
+  }
+
+  handleFrame(frame: Frame, nowMs: number): void {
+    const receivedAt = this.context.clock.getNow();
+    const message = this.protocol.decodeFrame(frame, receivedAt);
+    const { trackerId = this.trackerId, reports, reply, isHeartbeat } = message;
+    if (!trackerId) {
+      // Nothing can be stored without an id. An alarm stays unacknowledged, so that the tracker resends it.
+      if (!reports.some((report) => report.alarms)) this.writeBytes(reply);
+      return;
+    }
+    if (!this.trackerId && !this.socket.destroyed) this.bindTracker(trackerId, frame);
+    const isReplyImmediate = isHeartbeat || reports.length === 0;
+    if (isReplyImmediate) this.writeBytes(reply);
+    if (reports.length > 0)
+      this.enqueueReports(
+        trackerId,
+        this.completeReports(trackerId, message, receivedAt),
+        isReplyImmediate ? undefined : reply,
+      );
+    if (trackerId === this.trackerId) this.commandChannel?.handleFrame(frame, nowMs);
+    this.closeAtMs = nowMs + this.context.limits.idleTimeoutMs;
+  }
+
+  handleError(error: Error): void {
+    const { remoteAddress } = this.socket;
+    const fields =
+      error instanceof ProtocolError
+        ? { remoteAddress, trackerId: error.trackerId ?? this.trackerId }
+        : { remoteAddress, trackerId: this.trackerId, stack: error.stack };
+    const message = error instanceof ProtocolError ? error.message : "Cannot process a frame";
+    this.context.rateLimitedLogger.writeLine("error", fields, message);
+    this.close(message);
+  }
+
+  private bindTracker(trackerId: string, identityFrame: Frame): void {
+    const { registry, limits, commandDispatcher, logger } = this.context;
+    this.trackerId = trackerId;
+    this.commandChannel = new CommandChannel({
+      protocol: this.protocol,
+      identityFrame,
+      responseTimeoutMs: limits.commandResponseTimeoutMs,
+      writeBytes: (bytes) => this.writeBytes(bytes),
+      onResult: (commandId, response) => commandDispatcher.recordResult(commandId, response),
+    });
+    registry.bindTracker(trackerId, this);
+    logger.debug({ trackerId }, "Tracker connected");
+  }
+
+  private completeReports(trackerId: string, { reports, isHeartbeat }: Message, receivedAt: Date): Report[] {
+    const receivedAtText = receivedAt.toISOString();
+    return reports.map((report: Report) => {
+      report[isImei(trackerId) ? "imei" : "protocolDeviceId"] = trackerId;
+      report.receivedAt = receivedAtText;
+      report.firmware &&= report.firmware.slice(0, MAX_FIRMWARE_LENGTH);
+      if (trackerId !== this.trackerId) return report;
+      this.firmware = report.firmware ?? this.firmware;
+      // The tracker reports its firmware once per connection, and it can be claimed again during that connection.
+      if (isHeartbeat) report.firmware = this.firmware;
+      return report;
+    });
+  }
+
+  private enqueueReports(trackerId: string, reports: Report[], acknowledgement?: Buffer): void {
+    const reportCount = reports.length;
+    this.queuedReportCount += reportCount;
+    this.context.reportQueue.enqueueReports(trackerId, reports, (outcome) => {
+      this.queuedReportCount -= reportCount;
+      if (this.queuedReportCount === 0 && this.socket.isPaused()) this.socket.resume();
+      if (outcome !== "dropped") this.writeBytes(acknowledgement);
+      if (outcome === "stored" && trackerId === this.trackerId) this.commandChannel?.startSetup(performance.now());
+    });
+  }
+
+  private writeBytes(bytes?: Buffer): void {
+    if (!bytes || !this.socket.writable) return;
+    this.socket.write(bytes);
+    if (this.socket.writableLength > this.context.limits.maxWriteBufferBytes) this.close("write buffer limit exceeded");
+  }
+}

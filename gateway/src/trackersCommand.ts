@@ -1,0 +1,62 @@
+import { imeiSchema, parseSettings, type Tracker, type TrackerRegistration } from "@hereabouts/contract";
+import { Command } from "commander";
+import { ServerClient } from "./api/ServerClient";
+import { serverAccessConfigSchema } from "./config";
+import { DEFAULT_LIMITS } from "./limits";
+
+function createServerClient(): ServerClient {
+  const config = parseSettings(serverAccessConfigSchema, process.env);
+  return new ServerClient(config.API_URL, config.GATEWAY_TOKEN, DEFAULT_LIMITS.requestTimeoutMs);
+}
+
+/** Validates all of `inputs` before any request. The shell splits an unquoted IMEI that contains spaces. */
+function parseImeis(inputs: string[]): string[] {
+  const joinedImei = imeiSchema.safeParse(inputs.join("")).data;
+  if (joinedImei) return [joinedImei];
+  return inputs.map((input) => {
+    const imei = imeiSchema.safeParse(input).data;
+    if (!imei) throw new Error(`imei must have exactly 15 digits, received ${JSON.stringify(input)}`);
+    return imei;
+  });
+}
+
+function formatTracker({ imei, protocolDeviceId, voicePlan, isClaimed }: Tracker): string {
+  return `${imei} protocolDeviceId=${protocolDeviceId} voicePlan=${voicePlan} isClaimed=${isClaimed}`;
+}
+
+async function addTrackers(inputs: string[], registration: TrackerRegistration): Promise<void> {
+  const imeis = parseImeis(inputs);
+  if (registration.protocolDeviceId !== undefined && imeis.length > 1)
+    throw new Error(`--protocol-device-id requires exactly one imei, received ${imeis.length}`);
+  const serverClient = createServerClient();
+  for (const imei of imeis)
+    console.log(`Registered ${formatTracker(await serverClient.registerTracker(imei, registration))}`);
+}
+
+async function listTrackers(): Promise<void> {
+  const trackers = await createServerClient().fetchTrackers();
+  console.log(trackers.map(formatTracker).join("\n") || "No trackers are registered");
+}
+
+async function removeTrackers(inputs: string[]): Promise<void> {
+  const serverClient = createServerClient();
+  for (const imei of parseImeis(inputs)) {
+    await serverClient.removeTracker(imei);
+    console.log(`Removed ${imei}`);
+  }
+}
+
+const program = new Command("trackers").description(
+  "Manage the trackers that users can claim. Requires API_URL and GATEWAY_TOKEN.",
+);
+program
+  .command("add <imei...>")
+  .description("register trackers, or update registered ones")
+  .option("--voice-plan", "the SIM has a voice plan")
+  .option("--no-voice-plan", "the SIM has no voice plan (the default for a new tracker)")
+  .option("--protocol-device-id <id>", "the id that a watch sends, if it is not digits 5 to 14 of its IMEI")
+  .action(addTrackers);
+program.command("list").description("list the registered trackers").action(listTrackers);
+program.command("remove <imei...>").description("unregister trackers").action(removeTrackers);
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));
