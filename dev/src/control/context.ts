@@ -1,0 +1,3 @@
+import type { Backend } from "../environment/startBackend";
+
+export type ControlContext = Pick<Backend, "server" | "clock" | "pushSender" | "inbox" | "fleet" | "advanceClock">;

@@ -1,0 +1,20 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+
+export interface TileIndex {
+  x: number;
+  y: number;
+}
+
+export const TILE_ZOOM = 15;
+/** About 3 × 3 km of San Francisco. Map data © OpenStreetMap contributors, under the ODbL. */
+export const TILE_INDEXES: TileIndex[] = [5237, 5238, 5239].flatMap((x) =>
+  [12665, 12666, 12667].map((y) => ({ x, y })),
+);
+
+const { resolve: resolveModulePath } = createRequire(import.meta.url);
+
+/** Returns the uncompressed Mapbox Vector Tile for an element of TILE_INDEXES. */
+export function readTile({ x, y }: TileIndex): Promise<Buffer> {
+  return readFile(resolveModulePath(`@mapbox/mvt-fixtures/real-world/sanfrancisco/${TILE_ZOOM}-${x}-${y}.mvt`));
+}
