@@ -24,13 +24,28 @@ function formatTracker({ imei, protocolDeviceId, voicePlan, isClaimed }: Tracker
   return `${imei} protocolDeviceId=${protocolDeviceId} voicePlan=${voicePlan} isClaimed=${isClaimed}`;
 }
 
+/** Prints the result of `action` for each of `imeis`, and stops at the first failure. */
+async function updateTrackers(
+  imeis: string[],
+  action: (client: ServerClient, imei: string) => Promise<string>,
+): Promise<void> {
+  const serverClient = createServerClient();
+  for (const imei of imeis) {
+    const result = await action(serverClient, imei).catch((error: Error) => {
+      throw new Error(`${imei}: ${error.message}`);
+    });
+    console.log(result);
+  }
+}
+
 async function addTrackers(inputs: string[], registration: TrackerRegistration): Promise<void> {
   const imeis = parseImeis(inputs);
   if (registration.protocolDeviceId !== undefined && imeis.length > 1)
     throw new Error(`--protocol-device-id requires exactly one imei, received ${imeis.length}`);
-  const serverClient = createServerClient();
-  for (const imei of imeis)
-    console.log(`Registered ${formatTracker(await serverClient.registerTracker(imei, registration))}`);
+  await updateTrackers(
+    imeis,
+    async (client, imei) => `Registered ${formatTracker(await client.registerTracker(imei, registration))}`,
+  );
 }
 
 async function listTrackers(): Promise<void> {
@@ -39,11 +54,7 @@ async function listTrackers(): Promise<void> {
 }
 
 async function removeTrackers(inputs: string[]): Promise<void> {
-  const serverClient = createServerClient();
-  for (const imei of parseImeis(inputs)) {
-    await serverClient.removeTracker(imei);
-    console.log(`Removed ${imei}`);
-  }
+  await updateTrackers(parseImeis(inputs), (client, imei) => client.removeTracker(imei).then(() => `Removed ${imei}`));
 }
 
 const program = new Command("trackers").description(

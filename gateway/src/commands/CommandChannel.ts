@@ -109,10 +109,10 @@ export class CommandChannel<Frame> {
   /** A pending command waits for another pending command, but not for a setup step or a superseded command. */
   private sendNextRequest(nowMs: number): void {
     if (this.requestInFlight && this.executions.includes(this.requestInFlight.execution)) return;
-    const execution =
-      this.executions.find(
-        ({ remainingSteps, nextAttemptAtMs }) => remainingSteps.length > 0 && nextAttemptAtMs <= nowMs,
-      ) ?? (this.requestInFlight ? undefined : this.setupExecution);
+    const [dueExecution] = this.executions
+      .filter(({ remainingSteps, nextAttemptAtMs }) => remainingSteps.length > 0 && nextAttemptAtMs <= nowMs)
+      .sort((first, second) => first.nextAttemptAtMs - second.nextAttemptAtMs);
+    const execution = dueExecution ?? (this.requestInFlight ? undefined : this.setupExecution);
     const step = execution?.remainingSteps[0];
     if (!execution || !step) return;
     const { identityFrame } = this.options;
