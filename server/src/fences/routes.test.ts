@@ -7,6 +7,7 @@ import {
   HOME_POSITION,
   shareDevice,
 } from "@hereabouts/dev/testing/fixtures";
+import { openStream } from "@hereabouts/dev/testing/streamClient";
 import { startTestServer } from "@hereabouts/dev/testing/testServer";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
@@ -155,4 +156,14 @@ test("saving an unchanged circle keeps a pending arrival, and its alert outlives
   await postFix(0, 10);
   await owner.client.fetchJson("DELETE", `/fences/${fence.id}`);
   expect(await listAlerts()).toMatchObject([{ type: "fenceEnter", fenceId: fence.id, fenceName: "Garden" }]);
+});
+
+test("members receive each change on the stream", async () => {
+  const stream = await openStream(server, owner);
+  const fence = await createTestFence(owner, device.id);
+  const updatedFence = await patchFence(fence, { radiusM: 300 });
+  await owner.client.fetchJson("DELETE", `/fences/${fence.id}`);
+  expect(await stream.waitForEvent("fenceRemoved")).toMatchObject({ deviceId: device.id, fenceId: fence.id });
+  expect(stream.getEvents("fence").map((event) => event.fence)).toEqual([fence, updatedFence]);
+  await stream.close();
 });

@@ -26,7 +26,7 @@ export class RelayPushSender implements PushSender {
     relayUrl: string,
     private readonly iosBundleId: string,
   ) {
-    this.pushUrl = `${relayUrl.replace(/\/$/, "")}/api/push`;
+    this.pushUrl = relayUrl.replace(/(\/api\/push)?\/?$/, "/api/push");
   }
 
   send(tokens: PushToken[], payload: PushPayload, signal?: AbortSignal): Promise<PushResult[]> {

@@ -31,7 +31,9 @@ function splitDischarges(readings: BatteryReading[]): BatteryReading[][] {
 
 /** Returns the recent milliseconds per percentage point of `discharge`, or null if it is too short. */
 function getMsPerPct(discharge: BatteryReading[]): number | null {
-  const [first, last] = [discharge[0], discharge.at(-1)];
+  // The measurement ends at the lowest level, because the readings after it may be the start of a charge.
+  const lowestPct = Math.min(...discharge.map((reading) => reading.batteryPct));
+  const [first, last] = [discharge[0], discharge.findLast((reading) => reading.batteryPct === lowestPct)];
   if (!first || !last) return null;
   const isBaseline = ({ ts, batteryPct }: BatteryReading, minDropPct: number): boolean =>
     batteryPct - last.batteryPct >= minDropPct && last.ts.getTime() - ts.getTime() >= MIN_DURATION_MS;

@@ -1,8 +1,10 @@
-import { DAY_MS, type SafetyCheck } from "@hereabouts/contract";
+import { DAY_MS, type Device, type SafetyCheck } from "@hereabouts/contract";
 import { sql } from "kysely";
+import type { Session } from "../accounts/sessions";
+import { listCommands } from "../commands/commandQueries";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { createNotFoundError } from "../http/ApiError";
+import { getDevice } from "../devices/deviceQueries";
 import { hasPushToken } from "../push/pushTokens";
 import { buildRecipientCondition } from "../push/queuePushes";
 import { estimateBatteryHours, type BatteryReading } from "./estimateBatteryHours";
@@ -22,35 +24,36 @@ async function listBatteryReadings(db: Database, deviceId: string, now: Date): P
   return rows.reverse();
 }
 
+async function getSosContactsState(db: Database, device: Device, now: Date): Promise<SafetyCheck["sosContactsState"]> {
+  if (device.sosContacts.length === 0) return "none";
+  const commands = await listCommands(db, device.id, now);
+  const state = commands.find(({ kind }) => kind === "setSosContacts")?.state ?? "failed";
+  return state === "applied" ? "confirmed" : state;
+}
+
+function listMemberReachability(db: Database, deviceId: string, now: Date): Promise<{ isReachable: boolean }[]> {
+  const receivesSos = buildRecipientCondition(sql.lit("sos"), now);
+  return db
+    .selectFrom("memberships")
+    .innerJoin("users", "users.id", "memberships.userId")
+    .select(sql<boolean>`EXISTS (SELECT FROM sessions WHERE user_id = users.id AND ${receivesSos})`.as("isReachable"))
+    .where("deviceId", "=", deviceId)
+    .execute();
+}
+
 export async function getSafetyCheck(
   { db, clock, pushSender }: ServerContext,
-  sessionId: string,
+  session: Session,
   deviceId: string,
 ): Promise<SafetyCheck> {
   const now = clock.getNow();
-  const {
-    rows: [summary],
-  } = await sql<Pick<SafetyCheck, "sosContactsState" | "memberCount" | "reachableMemberCount">>`
-    SELECT
-      CASE WHEN cardinality(sos_contacts) = 0 THEN 'none' WHEN state = 'applied' THEN 'confirmed'
-        ELSE coalesce(state, 'failed') END AS sos_contacts_state,
-      (SELECT count(*)::integer FROM memberships WHERE device_id = devices.id) AS member_count,
-      (
-        SELECT count(DISTINCT users.id)::integer FROM memberships
-        JOIN users ON users.id = memberships.user_id
-        JOIN sessions ON sessions.user_id = users.id AND ${buildRecipientCondition(sql.lit("sos"), now)}
-        WHERE device_id = devices.id AND ${pushSender !== null}
-      ) AS reachable_member_count
-    FROM devices LEFT JOIN LATERAL (
-      SELECT state FROM commands WHERE device_id = devices.id AND kind = 'setSosContacts'
-      ORDER BY sequence_number DESC LIMIT 1
-    ) AS latest_command ON true
-    WHERE devices.id = ${deviceId}
-  `.execute(db);
-  if (!summary) throw createNotFoundError();
+  const device = await getDevice(db, session.userId, now, deviceId);
+  const members = await listMemberReachability(db, deviceId, now);
   return {
-    ...summary,
     batteryHoursRemaining: estimateBatteryHours(await listBatteryReadings(db, deviceId, now), now),
-    hasPushToken: await hasPushToken(db, sessionId),
+    sosContactsState: await getSosContactsState(db, device, now),
+    memberCount: members.length,
+    reachableMemberCount: pushSender ? members.filter((member) => member.isReachable).length : 0,
+    hasPushToken: await hasPushToken(db, session.id),
   };
 }

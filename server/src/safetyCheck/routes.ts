@@ -16,7 +16,7 @@ export function registerSafetyCheckRoutes(app: HttpApp, context: ServerContext):
     },
     async ({ session, params: { id: deviceId } }) => {
       await requireDeviceRole(context.db, { userId: session.userId, deviceId, minimumRole: "viewer" });
-      return getSafetyCheck(context, session.id, deviceId);
+      return getSafetyCheck(context, session, deviceId);
     },
   );
 }
