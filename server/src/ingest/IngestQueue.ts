@@ -8,8 +8,9 @@ export type Rejections = Map<ParsedReport, RejectionCode>;
 /** Limit on queued and in-flight reports for a request without alarms. */
 export const QUEUE_CAPACITY = 20 * MAX_REPORTS_PER_REQUEST;
 const BATCH_SIZE = 500;
-const MAX_ROUTINE_TRANSACTIONS = 4;
-const MAX_ALARM_TRANSACTIONS = 2;
+/** Concurrent transactions per priority level. Fewer run below a full batch, so that more requests share each one. */
+const MAX_FULL_BATCH_TRANSACTIONS = 4;
+const MAX_PARTIAL_BATCH_TRANSACTIONS = 2;
 
 interface PendingRequest {
   remainingCount: number;
@@ -26,7 +27,12 @@ interface QueueEntry {
 interface PriorityLevel {
   /** In order of each tracker's oldest entry. A tracker is queued at one level at most. */
   entriesByTracker: Map<string, QueueEntry[]>;
-  freeTransactionCount: number;
+  transactionCount: number;
+}
+
+function canStartTransaction({ entriesByTracker, transactionCount }: PriorityLevel): boolean {
+  const hasFullBatch = entriesByTracker.size >= BATCH_SIZE;
+  return transactionCount < (hasFullBatch ? MAX_FULL_BATCH_TRANSACTIONS : MAX_PARTIAL_BATCH_TRANSACTIONS);
 }
 
 /**
@@ -34,14 +40,8 @@ interface PriorityLevel {
  * for each other's locks and a tracker's reports keep their order. Trackers with an alarm have their own transactions.
  */
 export class IngestQueue {
-  private readonly alarmLevel: PriorityLevel = {
-    entriesByTracker: new Map(),
-    freeTransactionCount: MAX_ALARM_TRANSACTIONS,
-  };
-  private readonly routineLevel: PriorityLevel = {
-    entriesByTracker: new Map(),
-    freeTransactionCount: MAX_ROUTINE_TRANSACTIONS,
-  };
+  private readonly alarmLevel: PriorityLevel = { entriesByTracker: new Map(), transactionCount: 0 };
+  private readonly routineLevel: PriorityLevel = { entriesByTracker: new Map(), transactionCount: 0 };
   private readonly inFlightTrackers = new Set<string>();
   private pendingReportCount = 0;
   private scheduledDispatch: NodeJS.Immediate | null = null;
@@ -91,7 +91,7 @@ export class IngestQueue {
   }
 
   private dispatchBatches(level: PriorityLevel): void {
-    while (level.freeTransactionCount > 0) {
+    while (canStartTransaction(level)) {
       const batch = this.dequeueBatch(level);
       if (batch.length === 0) return;
       void this.runBatch(level, batch);
@@ -111,7 +111,7 @@ export class IngestQueue {
   }
 
   private async runBatch(level: PriorityLevel, batch: QueueEntry[]): Promise<void> {
-    level.freeTransactionCount -= 1;
+    level.transactionCount += 1;
     try {
       const rejections = await this.ingestBatch(batch.map((entry) => entry.report));
       for (const { report, request } of batch) {
@@ -125,7 +125,7 @@ export class IngestQueue {
     }
     for (const { report } of batch) this.inFlightTrackers.delete(report.trackerKey);
     this.pendingReportCount -= batch.length;
-    level.freeTransactionCount += 1;
+    level.transactionCount -= 1;
     this.scheduleDispatch();
   }
 }

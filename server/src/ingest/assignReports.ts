@@ -10,6 +10,11 @@ export interface ReportAssignment {
   rejections: Rejections;
 }
 
+/** Such a report can hold a position of the tracker's previous wearer. */
+function precedesReclaim({ time }: ParsedReport, { reclaimedAtMs }: DeviceSnapshot): boolean {
+  return reclaimedAtMs !== null && Math.min(time.tsMs, time.receivedAtMs) < reclaimedAtMs;
+}
+
 /** Locks the devices of `reports`, and assigns each report to its device or rejects it. */
 export async function assignReports(
   transaction: Database,
@@ -25,7 +30,7 @@ export async function assignReports(
   const rejectedReports: ParsedReport[] = [];
   for (const report of reports) {
     const device = devicesByKey.get(report.trackerKey);
-    if (!device || report.time.tsMs < (device.reclaimedAtMs ?? -Infinity)) rejectedReports.push(report);
+    if (!device || precedesReclaim(report, device)) rejectedReports.push(report);
     else if (reportsByDevice.has(device)) reportsByDevice.get(device)?.push(report);
     else reportsByDevice.set(device, [report]);
   }

@@ -7,7 +7,10 @@ import type { TimedFix } from "./fixRollups";
 
 export type FenceSnapshot = Omit<Fence, "deviceId"> & FenceState;
 
-/** The settings and state that the report rules read. The rules update the state in place. */
+/**
+ * The settings and state that the report rules read. The rules update the state in place.
+ * The invalidate_device_snapshot triggers must list every column that a setting is read from.
+ */
 export interface DeviceSnapshot {
   readonly id: string;
   readonly lowBatteryPct: number;

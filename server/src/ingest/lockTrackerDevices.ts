@@ -34,14 +34,14 @@ function selectImeis(trackerKeys: string[]): RawBuilder<unknown> {
  */
 export async function lockTrackerDevices(transaction: Database, trackerKeys: string[]): Promise<LockResult> {
   const { rows } = await sql<LockResult>`
-    WITH claims AS MATERIALIZED (
-      SELECT key, (SELECT id FROM devices WHERE imei = input.imei) FROM (${selectImeis(trackerKeys)}) AS input
-    )
     SELECT pg_current_xact_id()::xid AS transaction_id, coalesce(json_agg(device), '[]') AS locked_devices,
       set_config('jit', 'off', true) AS jit, set_config('random_page_cost', '1', true) AS random_page_cost
     FROM (
-      SELECT key, id, device_states.xmin AS version FROM claims JOIN device_states ON device_id = id
-      ORDER BY id FOR NO KEY UPDATE OF device_states
+      SELECT key, id, version
+      FROM (
+        SELECT key, (SELECT id FROM devices WHERE imei = input.imei) FROM (${selectImeis(trackerKeys)}) AS input ORDER BY id
+      ) AS claim,
+      LATERAL (SELECT xmin AS version FROM device_states WHERE device_id = id FOR NO KEY UPDATE) AS state
     ) AS device`.execute(transaction);
   return rows[0] as LockResult;
 }

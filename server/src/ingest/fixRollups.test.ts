@@ -1,0 +1,73 @@
+import { DAY_MS, getDestination, MINUTE_MS } from "@hereabouts/contract";
+import { createTestUser, HOME_POSITION, type TestUser } from "@hereabouts/dev/testing/fixtures";
+import { ReportScenario } from "@hereabouts/dev/testing/ReportScenario";
+import { startTestServer, type TestServer } from "@hereabouts/dev/testing/testServer";
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { getBucketStartMs, readRollupFixes, type TimedFix } from "./fixRollups";
+
+let server: TestServer;
+let owner: TestUser;
+let scenario: ReportScenario;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await createTestUser(server);
+});
+beforeEach(async () => {
+  scenario = await ReportScenario.create(server, owner);
+});
+afterAll(() => server.close());
+
+/** Minute 0 is the start of a bucket. */
+function getTimeMs(minute: number) {
+  return getBucketStartMs(scenario.device.id, server.clock.getNow().getTime() - DAY_MS) + minute * MINUTE_MS;
+}
+
+function createTimedFix(minute: number, position = HOME_POSITION): TimedFix {
+  return { tsMs: getTimeMs(minute), ...position, accuracyM: 12.3, speedKmh: minute % 2 ? 3.7 : null, source: "wifi" };
+}
+
+function postFixes(fixes: TimedFix[]) {
+  return scenario.postBatch(...fixes.map((fix) => ({ ts: new Date(fix.tsMs).toISOString(), fix })));
+}
+
+function readRange(fromMinute: number, toMinute: number) {
+  return readRollupFixes(
+    server.context.db,
+    scenario.device.id,
+    new Date(getTimeMs(fromMinute)),
+    new Date(getTimeMs(toMinute)),
+  );
+}
+
+test.each([HOME_POSITION, { lat: -16.8, lng: 179.9999 }])(
+  "a bucket around %j keeps its ends and its four extremes",
+  async (home) => {
+    const createExcursions = (firstMinute: number, distanceM: number) =>
+      [0, 90, 180, 270].map((bearingDeg, index) =>
+        createTimedFix(firstMinute + index, getDestination(home, distanceM, bearingDeg)),
+      );
+    const expectedFixes = [
+      createTimedFix(0, home),
+      ...createExcursions(6, 300),
+      createTimedFix(14, home),
+      createTimedFix(15, home),
+    ];
+    await postFixes([...expectedFixes, ...createExcursions(1, 100)]);
+    expect(await readRange(0, 60)).toEqual(expectedFixes);
+  },
+);
+
+test("a late fix updates the rollup of its bucket", async () => {
+  const lateFixes = [createTimedFix(7, getDestination(HOME_POSITION, 300, 0)), createTimedFix(20)];
+  await postFixes([0, 14, 30, 45].map((minute) => createTimedFix(minute)));
+  await postFixes(lateFixes);
+  expect(await readRange(0, 60)).toEqual(expect.arrayContaining(lateFixes));
+});
+
+test("partly covered buckets and the newest bucket are read in full", async () => {
+  const createTrack = (minutes: number[]) => minutes.map((minute) => createTimedFix(minute));
+  await postFixes(createTrack([...Array(34).keys()]));
+  expect(await readRange(12, 32)).toEqual(createTrack([12, 13, 14, 15, 29, 30, 31, 32]));
+  expect(await readRange(0, 90)).toEqual(createTrack([0, 14, 15, 29, 30, 31, 32, 33]));
+});
