@@ -4,6 +4,11 @@ import type { CommandTables } from "../commands/tables";
 import type { DeviceTables } from "../devices/tables";
 import type { FenceTables } from "../fences/tables";
 import type { IngestTables } from "../ingest/tables";
+import type { ExportTables } from "../exports/tables";
+import type { MailTables } from "../mail/tables";
+import type { PushTables } from "../push/tables";
+import type { RateLimitTables } from "../rateLimits/tables";
+import type { RetentionTables } from "../retention/tables";
 import type { SharingTables } from "../sharing/tables";
 
 /** Row types of all tables, in camelCase. CamelCasePlugin maps them to the snake_case names of the migrations. */
@@ -13,4 +18,9 @@ export type Tables = AccountTables &
   DeviceTables &
   FenceTables &
   IngestTables &
+  ExportTables &
+  MailTables &
+  PushTables &
+  RateLimitTables &
+  RetentionTables &
   SharingTables;
