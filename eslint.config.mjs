@@ -52,6 +52,8 @@ export default defineConfig(
     rules: {
       eqeqeq: "error",
       "no-empty": "error",
+      // A Playwright fixture without dependencies must still destructure its first parameter.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       // TypeScript reports these faults, and the rules parse every imported package.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
