@@ -1,0 +1,16 @@
+import type { PushData, PushToken } from "@hereabouts/contract";
+
+export type PushPermission = "granted" | "denied" | "undetermined";
+
+type Unsubscribe = () => void;
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  /** Registers this phone with its operating system's push transport. Rejects when there is none. */
+  register(): Promise<PushToken>;
+  /** Calls `handler` for each push that arrives while the app is in the foreground. */
+  onReceive(handler: (data: PushData) => void): Unsubscribe;
+  /** Calls `handler` once for each push that the user taps, including the one that started the app. */
+  onOpen(handler: (data: PushData) => void): Unsubscribe;
+}
