@@ -8,4 +8,11 @@ export const devices = {
     message: "It was removed, or it is no longer shared with you.",
     action: "Go to Devices",
   },
+  locate: {
+    action: "Locate now",
+    pending: "Waiting for the tracker to answer…",
+    applied: "The tracker is looking for its position. It may not find one indoors.",
+    located: "A new position has arrived",
+    failed: "The tracker did not send its position. Try again.",
+  },
 } as const;

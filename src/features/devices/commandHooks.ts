@@ -1,0 +1,33 @@
+import { queryClient, queryKeys } from "@/api/queryClient";
+import type { CommandCreation, CommandKind, CommandRequest } from "@hereabouts/contract";
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { createCommand, fetchCommands } from "./api";
+
+type CommandOfKind<Kind extends CommandKind> = Extract<CommandRequest, { kind: Kind }>;
+
+export function useCommands(deviceId: string): UseQueryResult<CommandRequest[]> {
+  return useQuery({
+    queryKey: queryKeys.getCommandsKey(deviceId),
+    queryFn: ({ signal }) => fetchCommands(deviceId, signal),
+    meta: { isLive: true },
+  });
+}
+
+export function useLatestCommand<Kind extends CommandKind>(
+  deviceId: string,
+  kind: Kind,
+): CommandOfKind<Kind> | undefined {
+  return useCommands(deviceId).data?.find((command): command is CommandOfKind<Kind> => command.kind === kind);
+}
+
+/** Follows a request that creates a command. Its response is not cached: the confirmation can arrive before it. */
+export function refetchCommands(deviceId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: queryKeys.getCommandsKey(deviceId) });
+}
+
+export function useCommandCreation(deviceId: string): UseMutationResult<CommandRequest, Error, CommandCreation> {
+  return useMutation({
+    mutationFn: (command: CommandCreation) => createCommand(deviceId, command),
+    onSuccess: () => refetchCommands(deviceId),
+  });
+}
