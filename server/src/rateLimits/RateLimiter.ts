@@ -77,14 +77,8 @@ export class RateLimiter {
     });
   }
 
-  /** Also deletes the expired attempts of every key, which bounds the table's size. */
   private async insertAttempt(transaction: Database): Promise<void> {
-    const now = this.context.clock.getNow();
-    await sql`
-      DELETE FROM rate_limit_attempts
-      WHERE ctid = ANY(ARRAY(SELECT ctid FROM rate_limit_attempts WHERE expires_at <= ${now} FOR UPDATE SKIP LOCKED))
-    `.execute(transaction);
-    const expiresAt = new Date(now.getTime() + this.limit.windowMs);
+    const expiresAt = new Date(this.context.clock.getNow().getTime() + this.limit.windowMs);
     await transaction.insertInto("rateLimitAttempts").values({ keyHash: this.keyHash, expiresAt }).execute();
   }
 }

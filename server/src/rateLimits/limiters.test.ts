@@ -111,10 +111,3 @@ test("an email gets 5 reset mails an hour, with the same responses whether or no
   await server.context.backgroundTasks.waitUntilIdle();
   expect(server.inbox.messages.filter(({ to }) => to === user.email)).toHaveLength(5);
 });
-
-test("a counted attempt deletes the expired attempts of every key", async () => {
-  await failSignIn({ email: "first@example.com" });
-  server.clock.advanceBy(HOUR_MS);
-  await failSignIn({ email: "second@example.com" });
-  expect(await server.context.db.selectFrom("rateLimitAttempts").selectAll().execute()).toHaveLength(1);
-});

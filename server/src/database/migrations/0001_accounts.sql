@@ -44,4 +44,3 @@ CREATE TABLE rate_limit_attempts (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON rate_limit_attempts (key_hash, expires_at);
-CREATE INDEX ON rate_limit_attempts (expires_at);
