@@ -9,6 +9,10 @@ export interface MapBounds {
   east: number;
 }
 
+/** The distance in points that fitBounds leaves between the bounds and the padding. */
+export const MAP_FIT_MARGIN = 16;
+
+/** A requested view survives changes of size and padding, and may be requested before the map is ready. */
 export interface MapHandle {
   fitBounds(bounds: MapBounds): void;
   /** Moves the centre and keeps the zoom. */
