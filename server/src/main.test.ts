@@ -1,24 +1,34 @@
 import { createTemporaryDatabase } from "@hereabouts/dev/database/databases";
-import { GatewayClient } from "@hereabouts/dev/standIns/GatewayClient";
 import { startLocalPushRelay } from "@hereabouts/dev/standIns/localPushRelay";
 import { createSharedDevice } from "@hereabouts/dev/testing/alertFixtures";
+import { startServerProcess } from "@hereabouts/dev/testing/productionProcess";
 import { TEST_GATEWAY_TOKEN } from "@hereabouts/dev/testing/testServer";
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
 
 let database, relay;
 
-beforeAll(async () => {
+beforeEach(async () => {
   database = await createTemporaryDatabase();
   relay = await startLocalPushRelay();
 });
-afterAll(async () => {
+afterEach(async () => {
   await relay.close();
   await database.drop();
 });
 
-function spawnServer(overrides) {
+async function startServer() {
+  const server = await startServerProcess({
+    DATABASE_URL: database.url,
+    PUSH_RELAY_URL: relay.url,
+    IOS_BUNDLE_ID: "com.example.app",
+  });
+  onTestFinished(() => server.kill("SIGKILL"));
+  return server;
+}
+
+async function expectStartupError(overrides, expectedCause) {
   const env = {
     DATABASE_URL: database.url,
     GATEWAY_TOKEN: TEST_GATEWAY_TOKEN,
@@ -27,18 +37,21 @@ function spawnServer(overrides) {
     PORT: "0",
     ...overrides,
   };
-  const child = spawn(process.execPath, ["--import", "tsx", "main.ts"], { cwd: import.meta.dirname, env });
-  onTestFinished(() => child.kill("SIGKILL"));
-  const output = { stdout: "", stderr: "" };
-  for (const name of ["stdout", "stderr"]) child[name].on("data", (chunk) => (output[name] += chunk));
-  return { child, output, exitCode: once(child, "close").then(([code]) => code) };
+  const options = { cwd: import.meta.dirname, env: { ...process.env, ...env }, timeout: 50_000 };
+  const { code, stderr } = await promisify(execFile)(process.execPath, ["--import", "tsx", "main.ts"], options).catch(
+    (error) => error,
+  );
+  expect(code).toBe(1);
+  expect(stderr.trimEnd().split("\n")).toEqual([expect.stringContaining(expectedCause)]);
+  expect(stderr).not.toContain("secret");
 }
 
-async function expectStartupError(overrides, expectedCause) {
-  const { output, exitCode } = spawnServer(overrides);
-  expect(await exitCode).toBe(1);
-  expect(output.stderr.trimEnd().split("\n")).toEqual([expect.stringContaining(expectedCause)]);
-  expect(output.stderr).not.toContain("secret");
+/** Posts a low battery level, which is never repeated, and waits until its push hangs in the relay. */
+async function startHangingPush(server, device) {
+  relay.mode = "hang";
+  const { requestCount } = relay;
+  await server.gateway.postReports([{ imei: device.imei, batteryPct: 10 }]);
+  await expect.poll(() => relay.requestCount).toBeGreaterThan(requestCount);
 }
 
 test("a relay without a bundle id stops the server with one line", () =>
@@ -58,24 +71,27 @@ test("an unreachable database stops the server with one line", async () => {
 });
 
 test("the server retries an SOS through the relay, and exits on SIGTERM while the relay hangs", async () => {
-  const { child, output, exitCode } = spawnServer({ PUSH_RELAY_URL: relay.url, IOS_BUNDLE_ID: "com.example.app" });
-  const url = await vi.waitUntil(() => /listening at (http[^"]+)/.exec(output.stdout)?.[1], 40_000);
-  const gateway = new GatewayClient(url, TEST_GATEWAY_TOKEN);
-  const { owner, device } = await createSharedDevice({ url, gateway });
-
+  const server = await startServer();
+  const { owner, device } = await createSharedDevice(server);
   relay.mode = "fail";
-  await gateway.postReports([{ imei: device.imei, alarms: ["sos"] }]);
-  await expect.poll(() => output.stdout).toContain("The relay returned status 503");
+  await server.gateway.postReports([{ imei: device.imei, alarms: ["sos"] }]);
+  await expect.poll(server.getLog).toContain("The relay returned status 503");
   relay.mode = "deliver";
   await expect
     .poll(() => relay.recordedPushes)
     .toMatchObject([{ token: owner.pushToken, notification: { topic: "com.example.app", title: "SOS" } }]);
 
-  relay.mode = "hang";
-  const { requestCount } = relay;
-  await gateway.postReports([{ imei: device.imei, alarms: ["fall"] }]);
-  await expect.poll(() => relay.requestCount).toBe(requestCount + 1);
-  child.kill("SIGTERM");
-  expect(await exitCode).toBe(0);
-  expect(output.stdout).not.toContain(owner.pushToken);
+  await startHangingPush(server, device);
+  expect(await server.kill("SIGTERM")).toBe(0);
+  expect(server.getLog()).not.toContain(owner.pushToken);
+});
+
+test("a push in flight during SIGKILL is sent within 2 minutes of the restart", { timeout: 240_000 }, async () => {
+  const server = await startServer();
+  const { owner, device } = await createSharedDevice(server);
+  await startHangingPush(server, device);
+  await server.kill("SIGKILL");
+  relay.mode = "deliver";
+  await startServer();
+  await expect.poll(() => relay.recordedPushes, { timeout: 120_000 }).toMatchObject([{ token: owner.pushToken }]);
 });

@@ -11,7 +11,7 @@ export interface AlertFilter {
 }
 
 /** Number of unpinned alerts per page. */
-export const ALERT_PAGE_SIZE = 50;
+const ALERT_PAGE_SIZE = 50;
 /** A cursor is the ts, in milliseconds, and the sequenceNumber of the previous page's last alert. */
 const CURSOR_PATTERN = /^(\d{1,14})_(\d{1,18})$/;
 

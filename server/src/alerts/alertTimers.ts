@@ -1,7 +1,8 @@
-import { SECOND_MS } from "@hereabouts/contract";
+import { MINUTE_MS, SECOND_MS } from "@hereabouts/contract";
 import type { ServerContext } from "../context";
 import type { HttpApp } from "../http/createHttpApp";
 import { startPushDelivery, stopPushDelivery } from "../push/sendDuePushes";
+import { raiseReportTimeouts } from "./raiseReportTimeouts";
 import { repeatEmergencyAlerts } from "./repeatEmergencyAlerts";
 import { recordUptime } from "./uptime";
 
@@ -24,7 +25,10 @@ function startIntervalTask(
   }, intervalMs);
 }
 
-/** Polls the deadlines that need a finer resolution than the one minute of runDueTasks, while `app` is open. */
+/**
+ * Polls the alert and push deadlines while `app` is open. The runDueTasks job is not sufficient: it has a resolution
+ * of one minute, and slow mail or purge tasks can occupy every job slot.
+ */
 export function registerAlertTimers(app: HttpApp, context: ServerContext): void {
   const timers: NodeJS.Timeout[] = [];
   app.addHook("onReady", (done) => {
@@ -32,6 +36,7 @@ export function registerAlertTimers(app: HttpApp, context: ServerContext): void 
       setInterval(() => startPushDelivery(context), DEADLINE_POLL_INTERVAL_MS),
       startIntervalTask(context, repeatEmergencyAlerts, DEADLINE_POLL_INTERVAL_MS),
       startIntervalTask(context, recordUptime, UPTIME_INTERVAL_MS),
+      startIntervalTask(context, raiseReportTimeouts, MINUTE_MS),
     );
     done();
   });

@@ -18,7 +18,7 @@ export interface DeliveryAttempt {
 }
 
 /** A leased delivery is due again after this duration, which recovers the attempts of a crashed server. */
-export const LEASE_DURATION_MS = 30 * SECOND_MS;
+const LEASE_DURATION_MS = 30 * SECOND_MS;
 const MAX_EMERGENCY_RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 
