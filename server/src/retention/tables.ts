@@ -1,0 +1,4 @@
+export interface RetentionTables {
+  purgeSchedule: { dueAt: Date };
+  stepBaselines: { deviceId: string; ts: Date; value: number };
+}
