@@ -1,1 +1,82 @@
-export const alerts = {} as const;
+export const alerts = {
+  overline: "Last 90 days",
+  openCount_one: "{{count}} needs an answer",
+  openCount_other: "{{count}} need an answer",
+  titles: {
+    sos: "SOS from {{name}}",
+    fall: "{{name}} may have fallen",
+    fenceExit: "{{name}} left {{fence}}",
+    fenceEnter: "{{name}} arrived at {{fence}}",
+    reportTimeout: "{{name}} stopped reporting",
+    lowBattery: "{{name}} has a low battery",
+  },
+  details: {
+    battery: "Battery at {{value}}%",
+    lastHeard: "Last heard: {{time}}",
+    insideFence: "Was inside {{fence}}",
+    outsideFences: "Was not inside a fence",
+    receivedLate: "Arrived late: {{time}}",
+  },
+  acknowledgedBy: {
+    self: "Acknowledged by you",
+    member: "Acknowledged by {{email}}",
+    formerMember: "Acknowledged by a former member",
+  },
+  empty: {
+    title: "No alerts",
+    message: "If someone presses SOS, falls, leaves a fence or runs low on battery, you will see it here.",
+  },
+  emergency: {
+    titles: { sos: "SOS", fall: "Fall detected", unknown: "Emergency" },
+    call: "Call device",
+    acknowledge: "Acknowledge",
+    done: "Done",
+    responding: {
+      self: "You are responding",
+      member: "{{email}} is responding",
+      formerMember: "A former member responded",
+    },
+    acknowledgedAt: "Acknowledged: {{time}}",
+    acknowledgeHint: "Acknowledge tells the others that you are responding, and stops the repeats.",
+    offline: "Offline. Someone may already be responding.",
+    otherAlerts: "Also waiting: {{title}}",
+    otherAlertCount: "and {{count}} more",
+    map: "Map of the emergency",
+    positionUnknown: "Position unknown",
+    positionUnknownHint: "It will appear here as soon as the tracker sends one.",
+    positionAge: "Position from {{age}}",
+    newerPositionAge: "Newer position from {{age}}",
+    accuracy: "within {{distance}}",
+    distanceFromAlert: "{{distance}} from the first position",
+    alertMarker: "Position of the alert",
+    newerMarker: "Newest position",
+    unavailable: {
+      title: "This alert is no longer available",
+      message: "The device was removed, or it is no longer shared with you.",
+    },
+  },
+  push: {
+    banner: "Alerts will only appear in the app. {{cause}}",
+    causes: {
+      serverUnavailable: "Your provider has not set up notifications.",
+      undetermined: "You have not allowed notifications yet.",
+      denied: "Notifications are switched off in your phone's settings.",
+      unregistered: "This phone could not be set up for notifications.",
+    },
+    remedies: { undetermined: "Allow notifications", denied: "Open Settings", unregistered: "Try again" },
+    prompt: {
+      title: "Hear an SOS at once",
+      message:
+        "Hereabouts needs notifications to reach you when someone presses SOS, falls or leaves a fence. Without them, you only see alerts while the app is open.",
+      decline: "Not now",
+    },
+    channels: {
+      sos: "SOS and falls",
+      "fence-exit": "Leaving a fence",
+      "report-timeout": "Silent tracker",
+      "fence-enter": "Arrivals",
+      "low-battery": "Low battery",
+      acknowledgement: "Someone is responding",
+    },
+  },
+} as const;

@@ -1,0 +1,54 @@
+import { queryKeys, type AlertFeed } from "@/api/queryClient";
+import { applyChange } from "@/api/synchronization";
+import { hasErrorCode } from "@/lib/RequestError";
+import { isPinnedAlert, type AlertEvent } from "@hereabouts/contract";
+import {
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
+import { acknowledgeAlert, fetchAlert, fetchAlertPage } from "./api";
+
+interface AlertResult {
+  data: AlertEvent | undefined;
+  error: Error | null;
+  refetch: () => void;
+}
+
+export function listFeedAlerts(feed: AlertFeed): AlertEvent[] {
+  return feed.pages.flatMap((page) => page.alerts);
+}
+
+export function useAlertFeed(): UseInfiniteQueryResult<AlertEvent[]> {
+  return useInfiniteQuery({
+    queryKey: queryKeys.alertFeed,
+    queryFn: ({ pageParam, signal }) => fetchAlertPage(pageParam, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: listFeedAlerts,
+  });
+}
+
+export function usePinnedAlerts(): AlertEvent[] {
+  return useAlertFeed().data?.filter(isPinnedAlert) ?? [];
+}
+
+/** Returns one alert. The feed's copy stands in while the request is pending or the phone is offline. */
+export function useAlert(alertId: string | undefined): AlertResult {
+  const feedAlert = useAlertFeed().data?.find(({ id }) => id === alertId);
+  const { data, error, refetch } = useQuery({
+    queryKey: queryKeys.getAlertKey(alertId ?? ""),
+    queryFn: alertId === undefined ? skipToken : ({ signal }) => fetchAlert(alertId, signal),
+    meta: { isLive: true },
+  });
+  // An acknowledgement is final, so the copy that has one is the newer.
+  const alert = feedAlert?.state === "acknowledged" ? feedAlert : (data ?? feedAlert);
+  return { data: hasErrorCode(error, "NOT_FOUND") ? undefined : alert, error, refetch: () => void refetch() };
+}
+
+export function useAcknowledgement(): UseMutationResult<AlertEvent, Error, string> {
+  return useMutation({ mutationFn: acknowledgeAlert, onSuccess: (alert) => applyChange({ type: "alert", alert }) });
+}
