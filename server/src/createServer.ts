@@ -1,3 +1,4 @@
+import { registerAlertTimers } from "./alerts/alertTimers";
 import type { ServerContext, ServerDependencies } from "./context";
 import { connectDatabase } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
@@ -35,6 +36,7 @@ export async function createServer(
   registerAuthentication(app, context);
   await registerOpenApi(app);
   await registerRoutes(app, context);
+  registerAlertTimers(app, context);
   await app.ready();
 
   const jobRunner = await startJobRunner(context);

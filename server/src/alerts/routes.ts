@@ -5,11 +5,9 @@ import type { HttpApp } from "../http/createHttpApp";
 import { startPushDelivery } from "../push/sendDuePushes";
 import { acknowledgeAlert } from "./acknowledgeAlert";
 import { getAlert, listAlerts } from "./alertQueries";
-import { registerAlertTimers } from "./alertTimers";
 
 export function registerAlertRoutes(app: HttpApp, context: ServerContext): void {
   const { db, clock } = context;
-  registerAlertTimers(app, context);
 
   app.get(
     "/alerts",

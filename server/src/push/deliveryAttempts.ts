@@ -63,10 +63,12 @@ export async function recordAttempts(db: Database, attempts: DeliveryAttempt[], 
     invalidToken: result.status === "invalidToken" ? delivery.recipient?.token : null,
   }));
   // The attempt_count comparison preserves a newer lease of another server.
+  // SKIP LOCKED prevents a deadlock with a cascading delete. A skipped row that remains is due again after its lease.
   await sql`
     WITH attempts AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(records)})
+      SELECT record.* FROM json_to_recordset(${JSON.stringify(records)})
         AS record (id uuid, "attemptCount" integer, "retryAt" timestamptz, "invalidToken" text)
+      JOIN push_deliveries USING (id) FOR UPDATE OF push_deliveries SKIP LOCKED
     ), rescheduled AS (
       UPDATE push_deliveries SET next_attempt_at = "retryAt" FROM attempts
       WHERE push_deliveries.id = attempts.id AND attempt_count = "attemptCount" AND "retryAt" IS NOT NULL
@@ -74,6 +76,9 @@ export async function recordAttempts(db: Database, attempts: DeliveryAttempt[], 
       DELETE FROM push_deliveries WHERE id = ANY(ARRAY(SELECT id FROM attempts WHERE "retryAt" IS NULL))
     )
     UPDATE sessions SET push_token = NULL, push_platform = NULL
-    WHERE push_token = ANY(ARRAY(SELECT "invalidToken" FROM attempts))
+    WHERE id = ANY(ARRAY(
+      SELECT id FROM sessions WHERE push_token = ANY(ARRAY(SELECT "invalidToken" FROM attempts))
+      FOR NO KEY UPDATE SKIP LOCKED
+    ))
   `.execute(db);
 }

@@ -1,6 +1,5 @@
 import { DAY_MS, MINUTE_MS } from "@hereabouts/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
-import type { Session } from "../accounts/sessions";
 import { IS_PINNED_SQL } from "../alerts/alertEvents";
 import type { Database } from "../database/connection";
 
@@ -35,19 +34,13 @@ export async function queueAlertPushes(transaction: Database, alerts: { id: stri
   `.execute(transaction);
 }
 
-/** Queues a test push to `session` and returns its testId. */
-export async function queueTestPush(db: Database, session: Session, now: Date): Promise<string> {
-  const { id } = await db
-    .insertInto("pushDeliveries")
-    .values({
-      sessionId: session.id,
-      userId: session.userId,
-      type: "test",
-      isEmergency: false,
-      nextAttemptAt: now,
-      expiresAt: new Date(now.getTime() + TEST_PUSH_LIFETIME_MS),
-    })
-    .returning("id")
-    .executeTakeFirstOrThrow();
-  return id;
+/** Queues a test push to `sessionId` and returns its testId, or null if the session has no push token. */
+export async function queueTestPush(db: Database, sessionId: string, now: Date): Promise<string | null> {
+  const { rows } = await sql<{ id: string }>`
+    INSERT INTO push_deliveries (session_id, user_id, type, is_emergency, next_attempt_at, expires_at)
+    SELECT id, user_id, 'test', false, ${now}, ${new Date(now.getTime() + TEST_PUSH_LIFETIME_MS)}
+    FROM sessions WHERE id = ${sessionId} AND push_token IS NOT NULL FOR KEY SHARE
+    RETURNING id
+  `.execute(db);
+  return rows[0]?.id ?? null;
 }

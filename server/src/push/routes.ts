@@ -4,7 +4,7 @@ import type { ServerContext } from "../context";
 import { ApiError } from "../http/ApiError";
 import type { HttpApp } from "../http/createHttpApp";
 import { RateLimiter, type RateLimit } from "../rateLimits/RateLimiter";
-import { assignPushToken, hasPushToken } from "./pushTokens";
+import { assignPushToken } from "./pushTokens";
 import { queueTestPush } from "./queuePushes";
 import { startPushDelivery } from "./sendDuePushes";
 
@@ -29,10 +29,9 @@ export function registerPushRoutes(app: HttpApp, context: ServerContext): void {
     { schema: { summary: "Send a test push to the calling session", response: { 200: testPushSchema } } },
     async ({ session }) => {
       if (!pushSender) throw new ApiError("PUSH_UNAVAILABLE", "The server has no push sender");
-      if (!(await hasPushToken(db, session.id)))
-        throw new ApiError("PUSH_UNAVAILABLE", "The session has no push token");
       await new RateLimiter(context, TEST_PUSH_LIMIT, ["testPush", session.userId]).countAttempt();
-      const testId = await queueTestPush(db, session, clock.getNow());
+      const testId = await queueTestPush(db, session.id, clock.getNow());
+      if (!testId) throw new ApiError("PUSH_UNAVAILABLE", "The session has no push token");
       startPushDelivery(context);
       return { testId };
     },
