@@ -4,6 +4,7 @@ import { googleMapComponents } from "@/services/native/map";
 import { createPushService } from "@/services/native/pushService";
 import { shareImage } from "@/services/native/shareSheet";
 import { tokenStorage } from "@/services/native/tokenStorage";
+import { createUploadPart } from "@/services/native/uploadPart";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { z } from "zod";
@@ -20,5 +21,6 @@ registerRootComponent(
     DatePicker,
     pickContact,
     shareImage,
+    createUploadPart,
   }),
 );

@@ -7,6 +7,7 @@ import { leafletMapComponents } from "./map";
 import { previewConfig } from "./previewConfig";
 import { shareImage } from "./shareSheet";
 import { tokenStorage } from "./tokenStorage";
+import { createUploadPart } from "./uploadPart";
 
 registerRootComponent(
   createApp({
@@ -17,5 +18,6 @@ registerRootComponent(
     DatePicker,
     pickContact,
     shareImage,
+    createUploadPart,
   }),
 );

@@ -1,3 +1,4 @@
+import type { EmergencyAlertType } from "@hereabouts/contract";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -28,7 +29,7 @@ export type StackParamList = {
   Sharing: DeviceParams;
   JoinShare: { code: string } | undefined;
   SafetyCheck: DeviceParams;
-  Emergency: { alertId: string };
+  Emergency: DeviceParams & { alertId: string; type?: EmergencyAlertType };
   Privacy: undefined;
   About: undefined;
   DeleteAccount: undefined;

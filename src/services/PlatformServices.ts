@@ -5,6 +5,7 @@ import type { MapComponents } from "./mapComponents";
 import type { PushService } from "./pushService";
 import type { ShareImage } from "./shareSheet";
 import type { TokenStorage } from "./tokenStorage";
+import type { CreateUploadPart } from "./uploadPart";
 
 /** What an entry point hands to createApp. */
 export interface PlatformServices {
@@ -15,6 +16,7 @@ export interface PlatformServices {
   DatePicker: ComponentType<DatePickerProps>;
   pickContact: PickContact;
   shareImage: ShareImage;
+  createUploadPart: CreateUploadPart;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);
