@@ -19,6 +19,7 @@ export type DeviceState = Pick<Device, "lastFix" | "lastSeenAt" | "batteryPct" |
 export type StreamEvent =
   | { type: "ready" }
   | { type: "heartbeat"; serverTime: string }
+  /** The newest state. Of several reports in quick succession, the earlier ones can have no event. */
   | { type: "deviceState"; deviceId: string; state: DeviceState }
   | { type: "device"; device: Device }
   | { type: "deviceRemoved"; deviceId: string }

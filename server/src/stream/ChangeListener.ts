@@ -13,7 +13,7 @@ const RECONNECT_DELAY_MS = 500;
 export class ChangeListener extends EventEmitter<{ payload: [string]; disconnect: [] }> {
   isListening = false;
   private client?: pg.Client;
-  private timer?: NodeJS.Timeout;
+  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly context: Pick<ServerContext, "databaseUrl" | "logger">) {
     super();

@@ -1,7 +1,8 @@
 import type { WebSocket } from "@fastify/websocket";
-import { STREAM_UNAUTHENTICATED_CLOSE_CODE, type StreamEvent } from "@hereabouts/contract";
+import { SECOND_MS, STREAM_UNAUTHENTICATED_CLOSE_CODE, type StreamEvent } from "@hereabouts/contract";
 import type { Socket } from "node:net";
 import type { Session } from "../accounts/sessions";
+import type { StateMessage } from "./StateMessage";
 
 /** A client signs out on `unauthenticated` and reconnects on every other code. */
 export const CLOSE_CODES = {
@@ -11,15 +12,16 @@ export const CLOSE_CODES = {
   unauthenticated: STREAM_UNAUTHENTICATED_CLOSE_CODE,
 } as const;
 
-const BATCH_INTERVAL_MS = 250;
-const MAX_BATCH_BYTES = 16 * 1024;
+/** Minimum time between two writes of deviceState events. It bounds a connection's cost at any ingest rate. */
+const STATE_INTERVAL_MS = SECOND_MS;
 /** Unsent bytes, beyond the kernel's socket buffer, at which a client counts as not reading. */
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
 /** The sending side of one authenticated WebSocket. */
 export class StreamConnection {
-  private batchTimer?: NodeJS.Timeout;
-  private lastBatchTimeMs = -Infinity;
+  private readonly pendingStatesByDeviceId = new Map<string, StateMessage>();
+  private stateTimer?: ReturnType<typeof setTimeout>;
+  private lastStateTimeMs = -Infinity;
   private isAwaitingPong = false;
 
   constructor(
@@ -38,23 +40,18 @@ export class StreamConnection {
     this.sendMessage(JSON.stringify(event));
   }
 
-  /** Writes `message` at once, after any batched messages. */
+  /** Writes `message` at once, after the pending states. */
   sendMessage(message: string): void {
-    if (!this.isOpen) return;
-    this.webSocket.send(message);
-    this.flushBatch();
+    this.writeMessages([...this.takePendingStates(), message]);
   }
 
-  /** Writes `message` within BATCH_INTERVAL_MS, in one system call with the other messages of that interval. */
-  batchMessage(message: string): void {
-    if (!this.isOpen) return;
-    if (!this.batchTimer) {
-      const delayMs = Math.max(0, Math.ceil(this.lastBatchTimeMs + BATCH_INTERVAL_MS - performance.now()));
-      this.batchTimer = setTimeout(() => this.flushBatch(), delayMs);
-      this.tcpSocket.cork();
-    }
-    this.webSocket.send(message);
-    if (this.webSocket.bufferedAmount > MAX_BATCH_BYTES) this.flushBatch();
+  /** Writes a deviceState event within STATE_INTERVAL_MS, unless a newer one for `deviceId` replaces it first. */
+  queueState(deviceId: string, message: StateMessage): void {
+    this.pendingStatesByDeviceId.set(deviceId, message);
+    this.stateTimer ??= setTimeout(
+      () => this.writeMessages(this.takePendingStates()),
+      Math.max(0, this.lastStateTimeMs + STATE_INTERVAL_MS - performance.now()),
+    );
   }
 
   /** Sends a ping, or terminates the connection if the previous ping has no pong. */
@@ -65,17 +62,25 @@ export class StreamConnection {
   }
 
   close(reason: keyof typeof CLOSE_CODES): void {
-    this.flushBatch();
     this.webSocket.close(CLOSE_CODES[reason], reason);
   }
 
-  private flushBatch(): void {
-    if (this.batchTimer) {
-      clearTimeout(this.batchTimer);
-      this.batchTimer = undefined;
-      this.lastBatchTimeMs = performance.now();
-      this.tcpSocket.uncork();
-    }
+  private takePendingStates(): string[] {
+    if (!this.stateTimer) return [];
+    clearTimeout(this.stateTimer);
+    this.stateTimer = undefined;
+    this.lastStateTimeMs = performance.now();
+    const messages = Array.from(this.pendingStatesByDeviceId.values(), (message) => message.getText());
+    this.pendingStatesByDeviceId.clear();
+    return messages;
+  }
+
+  /** Writes `messages` in one system call. */
+  private writeMessages(messages: string[]): void {
+    if (!this.isOpen) return;
+    this.tcpSocket.cork();
+    for (const message of messages) this.webSocket.send(message);
+    this.tcpSocket.uncork();
     if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTES) this.webSocket.terminate();
   }
 }

@@ -1,8 +1,9 @@
 import type { StreamEvent } from "@hereabouts/contract";
 import type { ServerContext } from "../context";
 import { getDeviceViews, listAccessibleDeviceIds } from "./accessQueries";
-import { decodePayload, decodeState, RECORD_TAGS, type ChangeRecord } from "./changeEncoding";
+import { decodePayload, RECORD_TAGS, type ChangeRecord } from "./changeEncoding";
 import { MultiMap } from "./MultiMap";
+import { StateMessage } from "./StateMessage";
 import type { StreamConnection } from "./StreamConnection";
 
 /**
@@ -72,9 +73,8 @@ export class StreamHub {
     switch (tag) {
       case RECORD_TAGS.deviceState: {
         if (subscribers.size === 0) return;
-        const event: StreamEvent = { type: "deviceState", deviceId: id, state: decodeState(record) };
-        const message = JSON.stringify(event);
-        return subscribers.forEach((connection) => connection.batchMessage(message));
+        const message = new StateMessage(record);
+        return subscribers.forEach((connection) => connection.queueState(id, message));
       }
       case RECORD_TAGS.event:
         return subscribers.forEach((connection) => connection.sendMessage(body));

@@ -19,16 +19,39 @@ function createStateChange(deviceId: string, firmware: string): Change {
   return { type: "event", deviceId, event: { type: "deviceState", deviceId, state } };
 }
 
+function createFenceRemoval(deviceId: string, fenceId: string): Change {
+  return { type: "event", deviceId, event: { type: "fenceRemoved", deviceId, fenceId } };
+}
+
 test("changes that span many payloads arrive complete and in order", async () => {
   const owner = await createTestUser(server);
   const device = await createTestDevice(server, owner);
   const stream = await openStream(server, owner);
-  const expectedValues = Array.from({ length: 1000 }, (_, index) => `"👵\r\n${index}`);
+  const expectedIds = Array.from({ length: 1000 }, (_, index) => `"👵\r\n${index}`);
   await publishChanges(
     server.context.db,
-    expectedValues.map((firmware) => createStateChange(device.id, firmware)),
+    expectedIds.map((fenceId) => createFenceRemoval(device.id, fenceId)),
   );
-  await expect.poll(() => stream.getEvents("deviceState").map(({ state }) => state.firmware)).toEqual(expectedValues);
+  await expect.poll(() => stream.getEvents("fenceRemoved").map(({ fenceId }) => fenceId)).toEqual(expectedIds);
+});
+
+test("consecutive states of a device are reduced to the newest, in order with other events", async () => {
+  const owner = await createTestUser(server);
+  const stream = await openStream(server, owner);
+  const [{ id: firstId }, { id: secondId }] = [
+    await createTestDevice(server, owner),
+    await createTestDevice(server, owner),
+  ];
+  await expect.poll(() => stream.getEvents("members")).toHaveLength(2);
+  await publishChanges(server.context.db, [
+    createStateChange(firstId, "replaced"),
+    createStateChange(secondId, "b"),
+    createStateChange(firstId, "a"),
+    createFenceRemoval(firstId, "c"),
+    createStateChange(firstId, "d"),
+  ]);
+  const getValues = () => stream.events.flatMap((event) => event.state?.firmware ?? event.fenceId ?? []);
+  await expect.poll(getValues).toEqual(["a", "b", "c", "d"]);
 });
 
 test.each([
@@ -80,15 +103,12 @@ test("a client that stops reading is disconnected while another receives every e
   const pausedStream = await openStream(server, owner);
   const readingStream = await openStream(server, owner);
   pausedStream.socket.pause();
-  const changes = Array.from({ length: 20 }, (_, index) => createStateChange(device.id, String(index).padEnd(7000)));
+  const changes = Array.from({ length: 20 }, (_, index) => createFenceRemoval(device.id, String(index).padEnd(7000)));
   // 14 MB in total, which exceeds the kernel's socket buffers.
   for (let batchCount = 1; batchCount <= 100; batchCount++) {
     await publishChanges(server.context.db, changes);
-    await expect
-      .poll(() => readingStream.getEvents("deviceState").length, { interval: 1 })
-      .toBeGreaterThan((batchCount - 1) * 20);
+    await expect.poll(() => readingStream.getEvents("fenceRemoved").length, { interval: 1 }).toBe(batchCount * 20);
   }
-  await expect.poll(() => readingStream.getEvents("deviceState").length).toBe(2000);
   pausedStream.socket.resume();
   expect(await pausedStream.closeCode).toBe(1006);
   expect(pausedStream.events.length).toBeLessThan(2000);
