@@ -9,6 +9,7 @@ import {
   type GatewayCommandList,
   type Role,
 } from "@hereabouts/contract";
+import { createPartitions, PARTITIONED_TABLES } from "@hereabouts/server/database/partitions";
 import { startBackend, type Backend } from "../environment/startBackend";
 import { ApiClient } from "../standIns/ApiClient";
 import type { StreetNetwork } from "../streets/StreetNetwork";
@@ -44,7 +45,10 @@ async function confirmCommands({ gateway }: Backend): Promise<void> {
     await gateway.fetchJson("POST", `/gateway/commands/${id}/result`, { state: "applied" });
 }
 
-async function postHistory({ gateway }: Backend, reports: DatedReport[], signal?: AbortSignal): Promise<void> {
+async function postHistory({ gateway, server }: Backend, reports: DatedReport[], signal?: AbortSignal): Promise<void> {
+  // Ingest creates a past day's partitions on demand, but repeats the batch for each table.
+  const timesMs = reports.map(({ ts }) => Date.parse(ts));
+  await Promise.all(PARTITIONED_TABLES.map((table) => createPartitions(server.context.db, timesMs, [table])));
   for (let index = 0; index < reports.length; index += MAX_REPORTS_PER_REQUEST) {
     signal?.throwIfAborted();
     const { rejectedReports } = await gateway.postReports(reports.slice(index, index + MAX_REPORTS_PER_REQUEST));
