@@ -23,6 +23,17 @@ function formatTrackPoint({ tsMs, lat, lng, source }: TimedFix): string {
   return `<trkpt lat="${lat.toFixed(GPX_FRACTION_DIGITS)}" lon="${lon}">${children}</trkpt>\n`;
 }
 
+function formatCsvRows(fixes: TimedFix[], deviceName: string): string {
+  // Spreadsheets in many locales split an unquoted value at a semicolon, which could start a formula.
+  const name = stringify([[deviceName]], { escape_formulas: true, quoted_match: ";", eof: false });
+  const formatRow = ({ tsMs, lat, lng, accuracyM, speedKmh, source }: TimedFix): string => {
+    // String(number) allocates in V8's old generation, which grows the heap; JSON.stringify does not.
+    const numbers = [lat, lng, accuracyM, speedKmh].map((value) => (value === null ? "" : JSON.stringify(value)));
+    return `${name},${new Date(tsMs).toISOString()},${numbers.join()},${source}\n`;
+  };
+  return fixes.map(formatRow).join("");
+}
+
 export const EXPORT_FORMATS: Record<ExportCreation["format"], ExportFormat> = {
   gpx: {
     contentType: "application/gpx+xml; charset=utf-8",
@@ -38,20 +49,7 @@ export const EXPORT_FORMATS: Record<ExportCreation["format"], ExportFormat> = {
     // Without the byte order mark, Excel does not read the file as UTF-8.
     formatHeader: () =>
       stringify([["deviceName", "ts", "lat", "lng", "accuracyM", "speedKmh", "source"]], { bom: true }),
-    formatFixes: (fixes, deviceName) =>
-      stringify(
-        fixes.map((fix) => [
-          deviceName,
-          new Date(fix.tsMs).toISOString(),
-          fix.lat,
-          fix.lng,
-          fix.accuracyM,
-          fix.speedKmh,
-          fix.source,
-        ]),
-        // Spreadsheets in many locales split an unquoted value at a semicolon, which could start a formula.
-        { escape_formulas: true, quoted_match: ";" },
-      ),
+    formatFixes: formatCsvRows,
     footer: "",
   },
 };

@@ -6,23 +6,16 @@ export interface CalendarDay extends DateRange {
   date: string;
 }
 
-/** Returns the part of `range` that is in the same calendar day as `time`. */
-export function getCalendarDay(time: Date, zone: Zone, range: DateRange): CalendarDay {
-  const localTime = DateTime.fromJSDate(time, { zone });
-  return {
-    date: localTime.toISODate() as string,
-    from: new Date(Math.max(range.from.getTime(), localTime.startOf("day").toMillis())),
-    to: new Date(Math.min(range.to.getTime(), localTime.endOf("day").toMillis())),
-  };
-}
-
+/** Splits `range` at each midnight in `zone`. */
 export function splitIntoCalendarDays(range: DateRange, zone: Zone): CalendarDay[] {
   const days: CalendarDay[] = [];
   let { from } = range;
   while (from <= range.to) {
-    const day = { ...getCalendarDay(from, zone, range), from };
-    days.push(day);
-    from = new Date(day.to.getTime() + 1);
+    // Where a clock change repeats midnight, endOf finds the first one only when called on the start of the day.
+    const dayStart = DateTime.fromJSDate(from, { zone }).startOf("day");
+    const toMs = Math.min(range.to.getTime(), dayStart.endOf("day").toMillis());
+    days.push({ date: dayStart.toISODate() as string, from, to: new Date(toMs) });
+    from = new Date(toMs + 1);
   }
   return days;
 }

@@ -1,9 +1,9 @@
-import { type HealthReading, type HealthSummary } from "@hereabouts/contract";
+import { DAY_MS, type HealthReading, type HealthSummary } from "@hereabouts/contract";
 import type { Zone } from "luxon";
 import type { Database } from "../database/connection";
 import type { Tables } from "../database/tables";
 import { getRetentionCutoff, type DateRange } from "../retention/retentionPeriod";
-import { getCalendarDay, splitIntoCalendarDays } from "./calendarDays";
+import { splitIntoCalendarDays } from "./calendarDays";
 import { summarizeDays } from "./summarizeDays";
 
 type StoredReading = Tables["healthReadings"];
@@ -27,7 +27,8 @@ async function getLatestReadings(db: Database, deviceId: string, zone: Zone, cut
   const readings: HealthReading[] = [];
   const ts = (delta && counter && delta.ts > counter.ts ? delta : (counter ?? delta))?.ts;
   if (ts) {
-    const [day] = await summarizeDays(db, deviceId, [getCalendarDay(ts, zone, { from: cutoff, to: ts })]);
+    const from = new Date(Math.max(cutoff.getTime(), ts.getTime() - 2 * DAY_MS));
+    const [day] = await summarizeDays(db, deviceId, splitIntoCalendarDays({ from, to: ts }, zone).slice(-1));
     readings.push({ deviceId, ts: ts.toISOString(), kind: "steps", value: day?.steps ?? 0 });
   }
   if (heartRate) readings.push({ deviceId, ts: heartRate.ts.toISOString(), kind: "heartRate", value: heartRate.value });

@@ -1,14 +1,14 @@
-import { MAX_FENCE_ACCURACY_M, type Timeline } from "@hereabouts/contract";
+import type { Timeline } from "@hereabouts/contract";
 import type { Database } from "../../database/connection";
 import { readRawFixes } from "../../ingest/fixRollups";
 import { getRetentionCutoff, type DateRange } from "../../retention/retentionPeriod";
 import { loadGapRule } from "../gapRule";
 import { buildTimeline } from "./buildTimeline";
 
-/** Covers twice the shortest stop at the shortest update interval. */
-const CONTEXT_FIX_COUNT = 60;
+/** Reaches past a night of approximate fixes at an update interval of 30 s. */
+const CONTEXT_FIX_COUNT = 1500;
 
-/** Extends `range` by CONTEXT_FIX_COUNT usable fixes on each side, so that a stop or gap across a bound is recognized. */
+/** Extends `range` by CONTEXT_FIX_COUNT fixes on each side, so that a stop or gap across a bound is recognized. */
 async function extendRange(db: Database, deviceId: string, range: DateRange, now: Date): Promise<DateRange> {
   const cutoff = getRetentionCutoff(now);
   const contextQuery = db
@@ -16,7 +16,6 @@ async function extendRange(db: Database, deviceId: string, range: DateRange, now
     .select("ts")
     .where("deviceId", "=", deviceId)
     .where("ts", ">=", cutoff)
-    .where("accuracyM", "<=", MAX_FENCE_ACCURACY_M)
     .offset(CONTEXT_FIX_COUNT - 1)
     .limit(1);
   const [earlierFix, laterFix] = await Promise.all([
