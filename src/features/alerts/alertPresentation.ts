@@ -1,7 +1,8 @@
 import { i18n } from "@/i18n";
 import { formatDayAndTime } from "@/i18n/format";
+import type { StackParamList } from "@/lib/navigation";
 import type { IconName } from "@/ui";
-import { MINUTE_MS, type AlertEvent, type AlertType } from "@hereabouts/contract";
+import { isEmergencyType, MINUTE_MS, type AlertEvent, type AlertType } from "@hereabouts/contract";
 
 /** An alert that arrived at least this long after its event shows both times. */
 const MIN_DISPLAYED_DELAY_MS = 2 * MINUTE_MS;
@@ -45,4 +46,8 @@ export function getAlertDetails(alert: AlertEvent, userId: string | undefined, n
     getLateArrivalText(alert, nowMs),
     alert.ackAt && i18n.t(`alerts.acknowledgedBy.${getResponderKind(alert, userId)}`, { email: ackByEmail ?? "" }),
   ].filter((line) => typeof line === "string");
+}
+
+export function getEmergencyParams(alert: { id: string; deviceId: string; type: string }): StackParamList["Emergency"] {
+  return { alertId: alert.id, deviceId: alert.deviceId, type: isEmergencyType(alert.type) ? alert.type : undefined };
 }

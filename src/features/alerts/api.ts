@@ -16,3 +16,7 @@ export function acknowledgeAlert(alertId: string): Promise<AlertEvent> {
 export function savePushToken(pushToken: PushToken): Promise<void> {
   return sendRequest("PUT", "/me/push-token", { data: pushToken });
 }
+
+export function deletePushToken(): Promise<void> {
+  return sendRequest("DELETE", "/me/push-token");
+}

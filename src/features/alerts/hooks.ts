@@ -15,10 +15,12 @@ import { acknowledgeAlert, fetchAlert, fetchAlertPage } from "./api";
 interface AlertResult {
   data: AlertEvent | undefined;
   error: Error | null;
+  /** True when the alert has expired, or the user has lost access to its device. */
+  isUnavailable: boolean;
   refetch: () => void;
 }
 
-export function listFeedAlerts(feed: AlertFeed): AlertEvent[] {
+function listFeedAlerts(feed: AlertFeed): AlertEvent[] {
   return feed.pages.flatMap((page) => page.alerts);
 }
 
@@ -39,14 +41,17 @@ export function usePinnedAlerts(): AlertEvent[] {
 /** Returns one alert. The feed's copy stands in while the request is pending or the phone is offline. */
 export function useAlert(alertId: string | undefined): AlertResult {
   const feedAlert = useAlertFeed().data?.find(({ id }) => id === alertId);
-  const { data, error, refetch } = useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: queryKeys.getAlertKey(alertId ?? ""),
     queryFn: alertId === undefined ? skipToken : ({ signal }) => fetchAlert(alertId, signal),
     meta: { isLive: true },
   });
   // An acknowledgement is final, so the copy that has one is the newer.
   const alert = feedAlert?.state === "acknowledged" ? feedAlert : (data ?? feedAlert);
-  return { data: hasErrorCode(error, "NOT_FOUND") ? undefined : alert, error, refetch: () => void refetch() };
+  // evictInaccessibleData leaves the query idle, without data or an error.
+  const isEvicted = alertId !== undefined && !alert && !error && !isFetching;
+  const isUnavailable = isEvicted || hasErrorCode(error, "NOT_FOUND");
+  return { data: isUnavailable ? undefined : alert, error, isUnavailable, refetch: () => void refetch() };
 }
 
 export function useAcknowledgement(): UseMutationResult<AlertEvent, Error, string> {

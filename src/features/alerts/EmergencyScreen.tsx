@@ -1,0 +1,102 @@
+import { OpenInMapsAction } from "@/features/devices/actions/OpenInMapsAction";
+import { LocateButton } from "@/features/devices/components/LocateButton";
+import type { ScreenProps } from "@/lib/navigation";
+import { useIsOffline } from "@/stores/connectionStore";
+import { useDevice } from "@/stores/deviceStore";
+import { emergencyTheme, spacing, ThemeContext, useTheme } from "@/theme";
+import { Button, EmptyState, ErrorNotice, OfflineBanner, Screen, Text } from "@/ui";
+import { hasRole } from "@hereabouts/contract";
+import { StatusBar } from "expo-status-bar";
+import { useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { getEmergencyParams } from "./alertPresentation";
+import { EmergencyActions } from "./components/EmergencyActions";
+import { EmergencyHeader } from "./components/EmergencyHeader";
+import { EmergencyMap } from "./components/EmergencyMap";
+import { EmergencyPositionCard } from "./components/EmergencyPositionCard";
+import { NextEmergencyLink } from "./components/NextEmergencyLink";
+import { ResponderCard } from "./components/ResponderCard";
+import { EmergencyTimes } from "./components/EmergencyTimes";
+import { getEmergencyPositions } from "./emergencyPositions";
+import { useAcknowledgement, useAlert } from "./hooks";
+
+export function EmergencyScreen(props: ScreenProps<"Emergency">): ReactNode {
+  return <EmergencyView key={props.route.params.alertId} {...props} />;
+}
+
+/** Until the alert has loaded, the route and the saved device supply the title, name, position and Call. */
+function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency">): ReactNode {
+  const { t } = useTranslation();
+  const appTheme = useTheme();
+  const isOffline = useIsOffline();
+  const device = useDevice(params.deviceId);
+  const { data: alert, error, isUnavailable, refetch } = useAlert(params.alertId);
+  const acknowledgement = useAcknowledgement();
+  const scrollViewRef = useRef<ScrollView>(null);
+  if (isUnavailable) {
+    return (
+      <Screen title={t("common.tabs.Alerts")}>
+        <EmptyState
+          icon="eye-off-outline"
+          title={t("alerts.emergency.unavailable.title")}
+          message={t("alerts.emergency.unavailable.message")}
+        />
+      </Screen>
+    );
+  }
+
+  const isOpen = !alert?.ackAt;
+  const positions = getEmergencyPositions(alert, device?.lastFix ?? null);
+  const scrollToResult = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
+  const acknowledgeAlert = (): void => acknowledgement.mutate(params.alertId, { onSettled: scrollToResult });
+  return (
+    <ThemeContext value={emergencyTheme}>
+      <View style={styles.screen}>
+        <StatusBar style="light" />
+        <EmergencyHeader type={(alert ? getEmergencyParams(alert) : params).type} onClose={() => navigation.goBack()} />
+        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+          <ThemeContext value={appTheme}>
+            {isOpen && <ErrorNotice error={acknowledgement.error} onRetry={acknowledgeAlert} />}
+            {!alert && !isOffline && <ErrorNotice error={error} onRetry={refetch} />}
+            <OfflineBanner />
+          </ThemeContext>
+          <View style={styles.summary}>
+            <Text variant="headline" numberOfLines={2}>
+              {device?.name ?? alert?.deviceName}
+            </Text>
+            {alert && <EmergencyTimes alert={alert} />}
+          </View>
+          {alert?.ackAt && <ResponderCard alert={alert} ackAt={alert.ackAt} />}
+          <NextEmergencyLink alertId={params.alertId} />
+          <EmergencyPositionCard positions={positions}>
+            <ThemeContext value={appTheme}>{positions && <EmergencyMap {...positions} />}</ThemeContext>
+          </EmergencyPositionCard>
+          {positions && (
+            <OpenInMapsAction position={positions.newest}>
+              {(props) => <Button {...props} variant="secondary" />}
+            </OpenInMapsAction>
+          )}
+          {device && (isOpen || hasRole(device.role, "manager")) && <LocateButton deviceId={device.id} />}
+          {isOpen && (
+            <Text variant="caption" color="secondaryText" isCentered>
+              {t("alerts.emergency.acknowledgeHint")}
+            </Text>
+          )}
+        </ScrollView>
+        <EmergencyActions
+          device={device}
+          isOpen={isOpen}
+          isAcknowledging={acknowledgement.isPending}
+          onAcknowledge={acknowledgeAlert}
+        />
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: emergencyTheme.colors.page },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+  summary: { gap: spacing.xxs, marginBottom: spacing.sm },
+});
