@@ -20,15 +20,28 @@ function getLongitudeRange(longitudes: number[]): Pick<MapBounds, "west" | "east
   return range;
 }
 
+/** Returns `bounds` with the given degrees added on each side. */
+export function expandBounds(bounds: MapBounds, latMargin: number, lngMargin: number): MapBounds {
+  const lngShift = bounds.west - lngMargin < -180 ? 360 : 0;
+  return {
+    south: clampLatitude(bounds.south - latMargin),
+    north: clampLatitude(bounds.north + latMargin),
+    west: bounds.west - lngMargin + lngShift,
+    east: bounds.east + lngMargin + lngShift,
+  };
+}
+
 /** Returns the bounds that contain `positions` with `marginM` on each side, or a view of the world without positions. */
 export function getMapBounds(positions: Coordinates[], marginM: number): MapBounds {
   if (positions.length === 0) return WORLD_BOUNDS;
   const latitudes = positions.map(({ lat }) => clampLatitude(lat));
+  const [south, north] = [Math.min(...latitudes), Math.max(...latitudes)];
   const latMargin = marginM / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
-  const south = clampLatitude(Math.min(...latitudes) - latMargin);
-  const north = clampLatitude(Math.max(...latitudes) + latMargin);
-  const lngMargin = latMargin / Math.cos(Math.max(-south, north) * RADIANS_PER_DEGREE);
-  const { west, east } = getLongitudeRange(positions.map(({ lng }) => lng));
-  const lngShift = west - lngMargin < -180 ? 360 : 0;
-  return { south, north, west: west - lngMargin + lngShift, east: east + lngMargin + lngShift };
+  const lngMargin = latMargin / Math.cos(clampLatitude(Math.max(-south, north) + latMargin) * RADIANS_PER_DEGREE);
+  return expandBounds({ south, north, ...getLongitudeRange(positions.map(({ lng }) => lng)) }, latMargin, lngMargin);
+}
+
+export function containsPosition({ south, north, west, east }: MapBounds, position: Coordinates): boolean {
+  const lat = clampLatitude(position.lat);
+  return lat >= south && lat <= north && position.lng + (position.lng < west ? 360 : 0) <= east;
 }

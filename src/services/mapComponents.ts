@@ -19,12 +19,17 @@ export interface MapHandle {
   panTo(position: Coordinates): void;
 }
 
+export interface MapPadding {
+  top: number;
+  bottom: number;
+}
+
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
   accessibilityLabel: string;
   initialBounds: MapBounds;
   /** Points of the map that overlays cover. The camera and the attribution keep clear of them. */
-  padding?: { top: number; bottom: number };
+  padding?: MapPadding;
   isInteractive?: boolean;
   onPress?: (position: Coordinates) => void;
   /** Called when a gesture, and not a MapHandle call, moves the map. */

@@ -1,12 +1,17 @@
 import type { Coordinates } from "@hereabouts/contract";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-import type { MapBounds, MapViewProps } from "./mapComponents";
+import { MAP_FIT_MARGIN, type MapBounds, type MapViewProps } from "./mapComponents";
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
 
 /** The camera operations of one map implementation. */
 interface CameraDriver {
-  /** Identifies the size of the map; null while the map is not ready or has no area. */
-  layoutKey: string | null;
+  /** null until the map accepts camera operations. */
+  size: MapSize | null;
   fitBounds(bounds: MapBounds, isAnimated: boolean): void;
   panTo(position: Coordinates, isAnimated: boolean): void;
 }
@@ -22,25 +27,32 @@ export function useMapCamera(
   const requestRef = useRef<{ bounds?: MapBounds; center?: Coordinates }>({ bounds: initialBounds });
   const appliedLayoutKeyRef = useRef<string | null>(null);
   const canAnimate = !useReducedMotion();
+  const { width, height } = driver.size ?? { width: 0, height: 0 };
+  const hasVisibleArea = height > (padding ? padding.top + padding.bottom : 0) + 2 * MAP_FIT_MARGIN;
+  const layoutKey = hasVisibleArea ? `${width}x${height}` : null;
 
   const restoreRequestedView = useEffectEvent(() => {
-    const isAnimated = canAnimate && appliedLayoutKeyRef.current === driver.layoutKey;
-    appliedLayoutKeyRef.current = driver.layoutKey;
-    if (driver.layoutKey === null) return;
+    const isAnimated = canAnimate && appliedLayoutKeyRef.current === layoutKey;
+    appliedLayoutKeyRef.current = layoutKey;
+    if (layoutKey === null) return;
     const { bounds, center } = requestRef.current;
     if (bounds) driver.fitBounds(bounds, isAnimated && !center);
     if (center) driver.panTo(center, false);
   });
-  useEffect(() => restoreRequestedView(), [driver.layoutKey, padding?.top, padding?.bottom]);
+  useEffect(() => {
+    // On Android a change of padding cancels the camera animation, so the padding must reach the native view first.
+    const frameId = requestAnimationFrame(() => restoreRequestedView());
+    return () => cancelAnimationFrame(frameId);
+  }, [layoutKey, padding?.top, padding?.bottom]);
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => {
       requestRef.current = { bounds };
-      if (driver.layoutKey !== null) driver.fitBounds(bounds, canAnimate);
+      if (layoutKey !== null) driver.fitBounds(bounds, canAnimate);
     },
     panTo: (center) => {
       requestRef.current.center = center;
-      if (driver.layoutKey !== null) driver.panTo(center, canAnimate);
+      if (layoutKey !== null) driver.panTo(center, canAnimate);
     },
   }));
 

@@ -20,7 +20,7 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
   const map = view?.map;
 
   const reportGesture = useMapCamera(props, {
-    layoutKey: view && view.height > top + bottom + 2 * MAP_FIT_MARGIN ? `${view.width}x${view.height}` : null,
+    size: view,
     fitBounds: ({ south, west, north, east }, animate) =>
       map?.flyToBounds(latLngBounds([south, west], [north, east]), {
         paddingTopLeft: [MAP_FIT_MARGIN, top + MAP_FIT_MARGIN],
