@@ -1,1 +1,37 @@
-export const fences = {} as const;
+export const fences = {
+  title: "Fences",
+  add: "Add a fence",
+  mapLabel: "Map of the fences",
+  radius: "Radius {{distance}}",
+  states: { inside: "Inside", outside: "Outside", unknown: "No position yet" },
+  exitAlerts: "Alert on leaving",
+  exitAlertsOf: "Alert on leaving {{name}}",
+  arrivalAlerts: "Alert on arrival",
+  on: "On",
+  off: "Off",
+  radiusWithArrivals: "Radius {{distance}} · Alerts on arrival",
+  empty: {
+    title: "No fences yet",
+    editorMessage: "Draw a circle around home or another safe place, and get an alert when {{name}} leaves it.",
+    viewerMessage: "The owner or a manager can draw one. You will then get an alert when {{name}} leaves it.",
+  },
+  editor: {
+    createTitle: "New fence",
+    editTitle: "Edit fence",
+    mapLabel: "Map of the fence",
+    center: "Centre of the fence",
+    moveHint: "Tap the map, or hold and drag the centre",
+    placeHint: "Zoom in and tap to place the fence",
+    centerRequired: "Tap the map to place the fence first",
+    name: "Name",
+    namePlaceholder: "Home, school…",
+    radiusField: "Radius (m)",
+    radiusSlider: "Radius",
+  },
+  deletion: {
+    action: "Delete fence",
+    title: "Delete “{{name}}”?",
+    message: "Nobody will get alerts for this place any more. Past alerts are kept.",
+    confirm: "Delete",
+  },
+} as const;
