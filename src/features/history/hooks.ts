@@ -1,0 +1,83 @@
+import { resolveApiUrl } from "@/api/httpClient";
+import { queryKeys } from "@/api/queryClient";
+import { getServerNowMs } from "@/stores/clockStore";
+import { useIsOffline } from "@/stores/connectionStore";
+import { MINUTE_MS, type ExportCreation, type Timeline } from "@hereabouts/contract";
+import { useFocusEffect } from "@react-navigation/native";
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
+import { useCallback, useMemo } from "react";
+import { useStore } from "zustand";
+import { createExport, fetchTimeline, fetchTrack } from "./api";
+import { resolveRange, type HistoryRange } from "./ranges";
+import { createReplay, type Replay } from "./replay";
+import type { Period, Track } from "./track";
+import { readSavedPeriod } from "./trackStorage";
+
+export interface TrackResult {
+  /** undefined while it is loading. */
+  track: Track | undefined;
+  /** Whether `track` comes from the phone's storage. */
+  isSaved: boolean;
+  /** null while offline, which the banner reports. */
+  error: Error | null;
+  refetch: () => void;
+}
+
+/** The period of a preset range depends on the time of the request, so an unobserved result is not cached. */
+function useRangeQuery<Data>(
+  name: string,
+  deviceId: string,
+  range: HistoryRange,
+  loadData: (deviceId: string, period: Period, signal: AbortSignal) => Promise<Data>,
+  isEnabled = true,
+): UseQueryResult<Data> {
+  return useQuery({
+    queryKey: queryKeys.getDeviceKey(deviceId, name, range),
+    queryFn: ({ signal }) => loadData(deviceId, resolveRange(range, getServerNowMs()), signal),
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+}
+
+/** Returns the server's track, or the saved one while the server's cannot be loaded. */
+export function useTrack(deviceId: string, range: HistoryRange): TrackResult {
+  const isOffline = useIsOffline();
+  const { data, error, errorUpdateCount, refetch } = useRangeQuery("track", deviceId, range, fetchTrack);
+  const isSaved = !data && (isOffline || errorUpdateCount > 0);
+  const savedQuery = useRangeQuery("savedTrack", deviceId, range, readSavedPeriod, isSaved);
+  return {
+    track: isSaved ? savedQuery.data : data,
+    isSaved,
+    error: isOffline ? null : error,
+    refetch: () => void refetch(),
+  };
+}
+
+export function useTimeline(deviceId: string, range: HistoryRange): UseQueryResult<Timeline> {
+  return useRangeQuery("timeline", deviceId, range, fetchTimeline);
+}
+
+/** Returns the replay of `track`, which pauses when it is replaced or its screen loses focus. */
+export function useReplay(track: Track | undefined): Replay | null {
+  const replay = useMemo(() => createReplay(track ?? []), [track]);
+  useFocusEffect(useCallback(() => () => replay?.pause(), [replay]));
+  return replay;
+}
+
+export function useExport(
+  deviceId: string,
+  range: HistoryRange,
+): UseMutationResult<void, Error, ExportCreation["format"]> {
+  return useMutation({
+    mutationFn: async (format) => {
+      const { downloadPath } = await createExport(deviceId, resolveRange(range, getServerNowMs()), format);
+      await openURL(resolveApiUrl(downloadPath));
+    },
+  });
+}
+
+/** Returns the replay time rounded down to minutes, so that its text is not formatted for every frame. */
+export function useReplayMinuteMs({ store }: Replay): number {
+  return useStore(store, ({ timeMs }) => Math.floor(timeMs / MINUTE_MS) * MINUTE_MS);
+}
