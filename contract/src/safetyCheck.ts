@@ -7,7 +7,7 @@ export const safetyCheckSchema = z.object({
   /** Whether the tracker has confirmed the current sosContacts; "none" when the list is empty. */
   sosContactsState: z.enum(["none", "pending", "failed", "confirmed"]),
   memberCount: z.int(),
-  /** Members with SOS alerts on and at least one push token; 0 when the server has no push sender. */
+  /** Members with SOS alerts on and a phone that can show a push; 0 when the server has no push sender. */
   reachableMemberCount: z.int(),
   /** Whether the calling session has a push token. */
   hasPushToken: z.boolean(),

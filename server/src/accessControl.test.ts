@@ -61,6 +61,7 @@ const ROUTE_TABLE = [
   ["DELETE /me", ANY_USER],
   ["GET /me/deletion-summary", ANY_USER],
   ["PUT /me/push-token", ANY_USER, () => ({ body: { token: recordSecret(randomUUID()), platform: "ios" } })],
+  ["DELETE /me/push-permission", ANY_USER],
   ["POST /me/test-push", ANY_USER],
   ["GET /devices", ANY_USER],
   [

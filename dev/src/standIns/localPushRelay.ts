@@ -14,7 +14,7 @@ const notificationSchema = z.looseObject({
   tokens: z.array(z.string().min(1)).min(1),
   title: z.string(),
   message: z.string(),
-  data: z.object({ body: pushDataSchema }),
+  data: z.looseObject({ body: pushDataSchema }),
 });
 export type RelayNotification = z.infer<typeof notificationSchema>;
 

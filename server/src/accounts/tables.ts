@@ -16,6 +16,7 @@ export interface AccountTables {
     expiresAt: Date;
     pushToken: string | null;
     pushPlatform: PushToken["platform"] | null;
+    isPushDenied: Generated<boolean>;
   };
   resetCodes: { userId: string; codeHash: Buffer; attemptCount: number; expiresAt: Date };
 }

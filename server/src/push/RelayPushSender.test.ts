@@ -53,6 +53,7 @@ test("an SOS is time-sensitive on iOS and uses the sos channel on Android", asyn
     ...commonFields,
     platform: 2,
     tokens: [TOKENS.android.token],
+    data: { ...commonFields.data, tag: IDS.alertId },
     android: { priority: "high", notification: { channel_id: "sos", sound: "default", tag: IDS.alertId } },
   });
 });

@@ -81,6 +81,7 @@ export class RelayPushSender implements PushSender {
       };
     }
     const notification = { channel_id: PUSH_CHANNEL_BY_TYPE[data.type], sound, tag: collapseId };
-    return { ...commonFields, platform: 2, android: { priority, notification } };
+    // In the foreground expo-notifications displays the push, and replaces an earlier one by `data.tag`.
+    return { ...commonFields, platform: 2, data: { body: data, tag: collapseId }, android: { priority, notification } };
   }
 }

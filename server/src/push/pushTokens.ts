@@ -15,10 +15,15 @@ export function assignPushToken(db: Database, sessionId: string, { token, platfo
       .execute();
     await transaction
       .updateTable("sessions")
-      .set({ pushToken: token, pushPlatform: platform })
+      .set({ pushToken: token, pushPlatform: platform, isPushDenied: false })
       .where("id", "=", sessionId)
       .execute();
   });
+}
+
+/** Keeps the token, because the user can allow notifications again without opening the app. */
+export async function recordPushDenial(db: Database, sessionId: string): Promise<void> {
+  await db.updateTable("sessions").set({ isPushDenied: true }).where("id", "=", sessionId).execute();
 }
 
 export async function hasPushToken(db: Database, sessionId: string): Promise<boolean> {

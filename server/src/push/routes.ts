@@ -4,7 +4,7 @@ import type { ServerContext } from "../context";
 import { ApiError } from "../http/ApiError";
 import type { HttpApp } from "../http/createHttpApp";
 import { RateLimiter, type RateLimit } from "../rateLimits/RateLimiter";
-import { assignPushToken } from "./pushTokens";
+import { assignPushToken, recordPushDenial } from "./pushTokens";
 import { queueTestPush } from "./queuePushes";
 import { startPushDelivery } from "./sendDuePushes";
 
@@ -20,6 +20,15 @@ export function registerPushRoutes(app: HttpApp, context: ServerContext): void {
     },
     async ({ session, body }, reply) => {
       await assignPushToken(db, session.id, body);
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    "/me/push-permission",
+    { schema: { summary: "Report that the phone denies notifications", response: { 204: z.undefined() } } },
+    async ({ session }, reply) => {
+      await recordPushDenial(db, session.id);
       return reply.status(204).send();
     },
   );

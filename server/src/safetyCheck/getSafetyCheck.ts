@@ -32,7 +32,7 @@ async function getSosContactsState(db: Database, device: Device, now: Date): Pro
 }
 
 function listMemberReachability(db: Database, deviceId: string, now: Date): Promise<{ isReachable: boolean }[]> {
-  const receivesSos = buildRecipientCondition(sql.lit("sos"), now);
+  const receivesSos = sql`${buildRecipientCondition(sql.lit("sos"), now)} AND NOT sessions.is_push_denied`;
   return db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")

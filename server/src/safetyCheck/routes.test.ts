@@ -42,6 +42,13 @@ test("a member is reachable, and counted once, with SOS alerts on and a push tok
   });
 });
 
+test("a phone that denies notifications keeps its token, and is not counted until it registers again", async () => {
+  await owner.client.fetchJson("DELETE", "/me/push-permission");
+  expect(await fetchSafetyCheck()).toMatchObject({ reachableMemberCount: 3, hasPushToken: true });
+  await registerPushToken(owner);
+  expect((await fetchSafetyCheck()).reachableMemberCount).toBe(4);
+});
+
 test("no member is reachable without a sender", async () => {
   const replica = await startTestServer({
     databaseUrl: server.databaseUrl,

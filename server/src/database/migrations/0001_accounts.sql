@@ -14,6 +14,8 @@ CREATE TABLE sessions (
   expires_at timestamptz NOT NULL,
   push_token text UNIQUE,
   push_platform text CHECK (push_platform IN ('ios', 'android')),
+  -- The app last reported that notifications are denied. The session still receives pushes.
+  is_push_denied boolean NOT NULL DEFAULT false,
   CHECK ((push_token IS NULL) = (push_platform IS NULL))
 );
 CREATE INDEX ON sessions (user_id);
