@@ -9,6 +9,11 @@ export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+/**
+ * JIT compilation of a plan that has a node for every partition takes seconds.
+ * The timeout releases the device locks of a server that has stopped responding, which would otherwise block alarms.
+ */
+const SESSION_SETTINGS = "SET jit = off; SET idle_in_transaction_session_timeout = '30s'";
 
 /** Returns one line that names the address and the cause of a failed connection, without the password. */
 export function describeConnectionError(databaseUrl: string, error: unknown): string {
@@ -25,6 +30,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it; its types omit that.
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, "Database connection failed");
   pool.on("error", logConnectionError);

@@ -7,7 +7,7 @@ import { selectCounterSteps } from "./stepCounter";
 export async function summarizeDays(db: Database, deviceId: string, days: CalendarDay[]): Promise<HealthDay[]> {
   const [from, to] = [sql`day."from"`, sql`day."to"`];
   const readingsOfDay = sql`health_readings WHERE device_id = ${deviceId} AND ts BETWEEN ${from} AND ${to}`;
-  const query = sql<HealthDay>`
+  const { rows } = await sql<HealthDay>`
     SELECT day.date, (
       SELECT sum(steps) FROM (
         SELECT sum(value) FROM ${readingsOfDay} AND kind = 'stepDelta'
@@ -18,10 +18,6 @@ export async function summarizeDays(db: Database, deviceId: string, days: Calend
       FROM ${readingsOfDay} AND kind = 'heartRate' HAVING count(*) > 0
     ) AS heart_rate
     FROM json_to_recordset(${JSON.stringify(days)}) AS day (date text, "from" timestamptz, "to" timestamptz)
-    ORDER BY day.date`;
-  return db.transaction().execute(async (transaction) => {
-    // The plan has a node for every partition, and compiling them takes seconds.
-    await sql`SET LOCAL jit = off`.execute(transaction);
-    return (await query.execute(transaction)).rows;
-  });
+    ORDER BY day.date`.execute(db);
+  return rows;
 }

@@ -18,8 +18,6 @@ async function purgeIfDue(connection: Database, now: Date): Promise<void> {
   const cutoff = getRetentionCutoff(now);
   // A statement that waits for a lock makes later ones queue behind it. The next call retries after a timeout.
   await sql`SET lock_timeout = '5s'`.execute(connection);
-  // Compiling a plan that has a node for every partition takes seconds.
-  await sql`SET jit = off`.execute(connection);
   await saveStepBaselines(connection, cutoff);
   for (const table of PARTITIONED_TABLES) await dropExpiredPartitions(connection, table, cutoff);
   await deleteExpiredRows(connection, now);
@@ -41,7 +39,7 @@ export function purgeExpiredData({ db }: ServerContext, now: Date): Promise<void
     try {
       await purgeIfDue(connection, now);
     } finally {
-      await sql`RESET lock_timeout; RESET jit; SELECT pg_advisory_unlock(${PURGE_LOCK_KEY})`.execute(connection);
+      await sql`RESET lock_timeout; SELECT pg_advisory_unlock(${PURGE_LOCK_KEY})`.execute(connection);
     }
   });
 }
