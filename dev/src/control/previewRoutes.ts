@@ -1,7 +1,8 @@
 import type { HttpApp } from "@hereabouts/server/http/createHttpApp";
 import { PassThrough } from "node:stream";
 import { z } from "zod";
-import { readTile, TILE_INDEXES, TILE_ZOOM } from "../streets/tiles";
+import { TILE_INDEXES, TILE_ZOOM } from "../streets/tileIndexes";
+import { readTile } from "../streets/tiles";
 import type { ControlContext } from "./context";
 
 /** Serves the browser preview's map tiles and fake pushes. */

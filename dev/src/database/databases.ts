@@ -29,8 +29,12 @@ export async function runAdminQuery(text: string, values?: unknown[]): Promise<p
 /** Creates the database `name` unless it exists, and returns its URL. */
 export async function ensureDatabase(name: string): Promise<string> {
   const { rowCount } = await runAdminQuery("SELECT FROM pg_database WHERE datname = $1", [name]);
-  if (rowCount === 0)
-    await runAdminQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  if (rowCount === 0) {
+    const statement = `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`;
+    await runAdminQuery(statement).catch((error: Error) => {
+      throw new Error(`Cannot create database ${name}: ${error.message}. Set DATABASE_URL to a role with CREATEDB.`);
+    });
+  }
   const url = new URL(getAdminUrl());
   url.pathname = `/${name}`;
   return url.href;

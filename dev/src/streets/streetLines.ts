@@ -1,7 +1,8 @@
 import type { Coordinates } from "@hereabouts/contract";
 import { VectorTile } from "@mapbox/vector-tile";
 import Pbf from "pbf";
-import { readTile, TILE_INDEXES, TILE_ZOOM } from "./tiles";
+import { TILE_INDEXES, TILE_ZOOM } from "./tileIndexes";
+import { readTile } from "./tiles";
 
 const WALKABLE_ROAD_CLASSES = new Set([
   "primary",
