@@ -1,5 +1,4 @@
 import { AlertsScreen } from "@/features/alerts/AlertsScreen";
-import { PushPermissionPrompt } from "@/features/alerts/components/PushPermissionPrompt";
 import { DevicesScreen } from "@/features/devices/DevicesScreen";
 import { MapScreen } from "@/features/map/MapScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
@@ -12,14 +11,11 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   return (
-    <>
-      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
-        <Tabs.Screen name="Map" component={MapScreen} />
-        <Tabs.Screen name="Devices" component={DevicesScreen} />
-        <Tabs.Screen name="Alerts" component={AlertsScreen} />
-        <Tabs.Screen name="Settings" component={SettingsScreen} />
-      </Tabs.Navigator>
-      <PushPermissionPrompt />
-    </>
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Devices" component={DevicesScreen} />
+      <Tabs.Screen name="Alerts" component={AlertsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
   );
 }

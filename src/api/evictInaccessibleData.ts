@@ -16,7 +16,9 @@ export function evictInaccessibleData(): void {
   const feed = queryClient.getQueryData<AlertFeed>(queryKeys.alertFeed);
   if (feed && !feed.pages.every((page) => page.alerts.every(isAccessible))) {
     const pages = feed.pages.map((page) => ({ ...page, alerts: page.alerts.filter(isAccessible) }));
-    queryClient.setQueryData(queryKeys.alertFeed, { ...feed, pages });
+    // updatedAt 0 marks a feed that was restored from storage and not yet fetched.
+    const updatedAt = queryClient.getQueryState(queryKeys.alertFeed)?.dataUpdatedAt;
+    queryClient.setQueryData(queryKeys.alertFeed, { ...feed, pages }, { updatedAt });
   }
 
   for (const query of queryClient.getQueryCache().getAll()) {

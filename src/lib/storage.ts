@@ -9,6 +9,7 @@ export const HISTORY_KEY_PREFIX = `${USER_KEY_PREFIX}history/`;
 /** Every AsyncStorage key of the app. */
 export const storageKeys = {
   appearance: "appearance",
+  launchPushId: "launchPushId",
   serverTimeOffset: "serverTimeOffset",
   profile: `${USER_KEY_PREFIX}profile`,
   devices: `${USER_KEY_PREFIX}devices`,

@@ -1,4 +1,4 @@
-import { createStyleHook, opacities, radii, sizes, spacing, typography, useTheme } from "@/theme";
+import { createStyleHook, radii, sizes, spacing, typography, useTheme } from "@/theme";
 import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
@@ -87,7 +87,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   focused: { borderColor: colors.ink, outlineColor: colors.ink, outlineStyle: "solid", outlineWidth: sizes.outline },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-  readOnly: { opacity: opacities.disabled },
+  readOnly: { backgroundColor: colors.inset },
   input: {
     flex: 1,
     minWidth: 0,
