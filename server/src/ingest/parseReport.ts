@@ -37,27 +37,29 @@ function dropIfInvalid<Output>(schema: z.ZodType<Output>): z.ZodType<Output | un
   return schema.optional().catch(undefined);
 }
 
-const reportPartsSchema = z.object({
-  imei: dropIfInvalid(z.string().regex(/^\d{15}$/)),
-  protocolDeviceId: dropIfInvalid(z.string().regex(/^\d{1,20}$/)),
-  ts: dropIfInvalid(timestampSchema),
-  receivedAt: dropIfInvalid(timestampSchema),
-  fix: dropIfInvalid(
-    z.object({
-      lat: latitudeSchema,
-      lng: longitudeSchema,
-      source: fixSourceSchema.nullish(),
-      accuracyM: dropIfInvalid(z.number().min(0)),
-      speedKmh: dropIfInvalid(z.number().min(0).max(MAX_SPEED_KMH)),
-    }),
-  ),
-  batteryPct: dropIfInvalid(z.number().min(0).max(100)),
-  cumulativeStepCount: dropIfInvalid(z.int().min(0).max(MAX_STEP_COUNT)),
-  stepDelta: dropIfInvalid(z.int().min(0).max(MAX_STEP_COUNT)),
-  heartRate: dropIfInvalid(z.number().min(1).max(MAX_HEART_RATE)),
-  alarms: dropIfInvalid(z.array(z.unknown())),
-  firmware: dropIfInvalid(z.string().regex(/^[^\p{Cc}\p{Cs}]{1,100}$/u)),
-});
+const reportPartsSchema = z.compile(
+  z.object({
+    imei: dropIfInvalid(z.string().regex(/^\d{15}$/)),
+    protocolDeviceId: dropIfInvalid(z.string().regex(/^\d{1,20}$/)),
+    ts: dropIfInvalid(timestampSchema),
+    receivedAt: dropIfInvalid(timestampSchema),
+    fix: dropIfInvalid(
+      z.object({
+        lat: latitudeSchema,
+        lng: longitudeSchema,
+        source: fixSourceSchema.nullish(),
+        accuracyM: dropIfInvalid(z.number().min(0)),
+        speedKmh: dropIfInvalid(z.number().min(0).max(MAX_SPEED_KMH)),
+      }),
+    ),
+    batteryPct: dropIfInvalid(z.number().min(0).max(100)),
+    cumulativeStepCount: dropIfInvalid(z.int().min(0).max(MAX_STEP_COUNT)),
+    stepDelta: dropIfInvalid(z.int().min(0).max(MAX_STEP_COUNT)),
+    heartRate: dropIfInvalid(z.number().min(1).max(MAX_HEART_RATE)),
+    alarms: dropIfInvalid(z.array(z.unknown())),
+    firmware: dropIfInvalid(z.string().regex(/^[^\p{Cc}\p{Cs}]{1,100}$/u)),
+  }),
+);
 
 /** Rounds to the precision that a real column returns unchanged. This also prevents underflow in that column. */
 function roundToHundredths(value: number): number {
