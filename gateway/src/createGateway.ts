@@ -6,6 +6,7 @@ import type { Logger } from "pino";
 import { ServerClient } from "./api/ServerClient";
 import { CommandDispatcher } from "./commands/CommandDispatcher";
 import { ConnectionRegistry } from "./connections/ConnectionRegistry";
+import { ReadScheduler } from "./connections/ReadScheduler";
 import { TrackerConnection, type ConnectionContext } from "./connections/TrackerConnection";
 import type { GatewayContext } from "./context";
 import { DEFAULT_LIMITS, type Limits } from "./limits";
@@ -38,6 +39,8 @@ export interface Gateway {
 
 /** A whole fleet reconnects at once after a restart. */
 const LISTEN_BACKLOG = 4096;
+/** A socket stops reading at this many unprocessed bytes, so that a backlog stays in the kernel. */
+const SOCKET_HIGH_WATER_MARK_BYTES = 256;
 const DRAIN_POLL_INTERVAL_MS = 10;
 
 function createContext(dependencies: GatewayDependencies, closeSignal: AbortSignal): ConnectionContext {
@@ -48,7 +51,20 @@ function createContext(dependencies: GatewayDependencies, closeSignal: AbortSign
   const context: GatewayContext = { serverClient, clock, limits, logger, rateLimitedLogger, closeSignal };
   const registry = new ConnectionRegistry();
   const commandDispatcher = new CommandDispatcher(context, registry);
-  return { ...context, registry, commandDispatcher, reportQueue: new ReportQueue(context) };
+  return {
+    ...context,
+    registry,
+    commandDispatcher,
+    readScheduler: new ReadScheduler(),
+    reportQueue: new ReportQueue(context),
+  };
+}
+
+async function runDeadlineLoop({ registry, limits, closeSignal }: ConnectionContext): Promise<void> {
+  while (!closeSignal.aborted) {
+    await registry.visitConnections((connection, nowMs) => connection.checkDeadlines(nowMs));
+    await sleep(limits.deadlineCheckIntervalMs, undefined, { ref: false });
+  }
 }
 
 async function drainQueues({ reportQueue, commandDispatcher, limits, logger }: ConnectionContext): Promise<void> {
@@ -70,7 +86,7 @@ export async function createGateway(dependencies: GatewayDependencies): Promise<
 
   async function startListener<Frame>(name: ProtocolName, protocol: Protocol<Frame>): Promise<number> {
     const port = dependencies.ports[name];
-    const listener = createServer({ noDelay: true }, (socket) =>
+    const listener = createServer({ noDelay: true, highWaterMark: SOCKET_HIGH_WATER_MARK_BYTES }, (socket) =>
       registry.addConnection(new TrackerConnection(context, protocol, socket)),
     );
     listeners.push(listener.listen({ host, port, backlog: LISTEN_BACKLOG }));
@@ -90,15 +106,11 @@ export async function createGateway(dependencies: GatewayDependencies): Promise<
     watch: await startListener("watch", watchProtocol),
     eview: await startListener("eview", eviewProtocol),
   };
-  const deadlineTimer = setInterval(() => {
-    const nowMs = performance.now();
-    for (const connection of registry.connections) connection.checkDeadlines(nowMs);
-  }, context.limits.deadlineCheckIntervalMs);
+  void runDeadlineLoop(context);
   void commandDispatcher.runPollLoop();
   logger.info({ host, ports }, "Gateway listening");
 
   async function closeGateway(): Promise<void> {
-    clearInterval(deadlineTimer);
     commandDispatcher.stopPolling();
     for (const listener of listeners) listener.close();
     for (const connection of registry.connections) connection.stopReading();

@@ -27,7 +27,8 @@ export class ResponseError extends Error {
 }
 
 function createResponseError({ statusCode, headers }: Dispatcher.ResponseData, body: unknown): ResponseError {
-  const { code, message = "check API_URL" } = errorResponseSchema.safeParse(body).data ?? {};
+  const { code, message = "check API_URL and that the server is running" } =
+    errorResponseSchema.safeParse(body).data ?? {};
   const cause = statusCode === 401 ? "GATEWAY_TOKEN differs from the server's" : message;
   const retryAfterMs = Number(headers["retry-after"]) * SECOND_MS || 0;
   return new ResponseError(`The server returned ${statusCode}: ${cause}`, code, retryAfterMs);

@@ -12,7 +12,7 @@ let channel, requests, results;
 function createChannel(protocol) {
   return new CommandChannel({
     protocol,
-    identityFrame: { prefix: "3G", deviceId: "1" },
+    commandAddress: "3G*1*",
     responseTimeoutMs: TIMEOUT_MS,
     writeBytes: (bytes) => requests.push(bytes.toString().replace(/^\[(..)\*.*\*(.*)\]$/, "$1 $2")),
     onResult: (commandId, { state }) => results.push(`${commandId} ${state}`),

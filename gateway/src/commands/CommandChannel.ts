@@ -7,7 +7,7 @@ const MAX_RESPONSE_DELAY_MS = 15 * MINUTE_MS;
 
 export interface CommandChannelOptions<Frame> {
   protocol: Protocol<Frame>;
-  identityFrame: Frame;
+  commandAddress?: string;
   responseTimeoutMs: number;
   writeBytes(bytes: Buffer): void;
   onResult(commandId: string, response: TrackerResponse): void;
@@ -22,7 +22,7 @@ interface Execution<Frame> {
   nextAttemptAtMs: number;
 }
 
-interface SentRequest<Frame> extends TrackerRequest<Frame> {
+interface SentRequest<Frame> extends Omit<TrackerRequest<Frame>, "bytes"> {
   execution: Execution<Frame>;
   step: CommandStep<Frame>;
   sentAtMs: number;
@@ -45,6 +45,7 @@ export class CommandChannel<Frame> {
 
   /** Replaces the commands to send. A command that was already pending keeps its progress. */
   setPendingCommands(commands: GatewayCommand[], nowMs: number): void {
+    if (commands.length === 0 && this.executions.length === 0) return;
     this.executions = commands.map(
       (command) =>
         this.findExecution(command.id) ?? createExecution(this.options.protocol.encodeCommand(command), command.id),
@@ -60,12 +61,12 @@ export class CommandChannel<Frame> {
   }
 
   handleFrame(frame: Frame, nowMs: number): void {
-    if (this.unansweredRequests.length === 0) return;
-    const [oldestMatch, ...otherMatches] = this.unansweredRequests.filter((request) => request.matchResponse(frame));
+    const oldestMatch = this.unansweredRequests.find((request) => request.matchResponse(frame));
     const response = oldestMatch?.matchResponse(frame);
     if (!oldestMatch || !response) return;
     // Trackers respond in order, so the oldest match is now either answered or ignored for good.
     this.unansweredRequests = this.unansweredRequests.filter((request) => request !== oldestMatch);
+    const otherMatches = this.unansweredRequests.filter((request) => request.matchResponse(frame));
     const { execution, step } = oldestMatch;
     if (otherMatches.some((request) => request.execution !== execution)) {
       // The response fits several commands and confirms none. Each repetition eliminates one older request.
@@ -115,10 +116,14 @@ export class CommandChannel<Frame> {
     const execution = dueExecution ?? (this.requestInFlight ? undefined : this.setupExecution);
     const step = execution?.remainingSteps[0];
     if (!execution || !step) return;
-    const { identityFrame } = this.options;
-    const request = step({ identityFrame, requestIndex: this.requestCount++, retryCount: execution.retryCount });
-    this.requestInFlight = { ...request, execution, step, sentAtMs: nowMs };
+    const { commandAddress } = this.options;
+    const { bytes, isResponseOptional, matchResponse } = step({
+      commandAddress,
+      requestIndex: this.requestCount++,
+      retryCount: execution.retryCount,
+    });
+    this.requestInFlight = { isResponseOptional, matchResponse, execution, step, sentAtMs: nowMs };
     this.unansweredRequests.push(this.requestInFlight);
-    this.options.writeBytes(request.bytes);
+    this.options.writeBytes(bytes);
   }
 }

@@ -36,7 +36,7 @@ export class CommandDispatcher {
   async runPollLoop(): Promise<void> {
     while (this.isPolling) {
       const commands = await this.fetchCommands();
-      if (this.isPolling) this.dispatchCommands(commands);
+      if (this.isPolling) await this.dispatchCommands(commands);
       await sleep(this.context.limits.commandPollIntervalMs, undefined, { ref: false });
     }
   }
@@ -66,15 +66,15 @@ export class CommandDispatcher {
     }
   }
 
-  private dispatchCommands(commands: GatewayCommand[]): void {
+  private dispatchCommands(commands: GatewayCommand[]): Promise<void> {
     const commandsByConnection = new Map<Connection, GatewayCommand[]>();
     for (const command of commands) {
       const connection = this.registry.findConnection(command);
       if (connection) commandsByConnection.set(connection, [...(commandsByConnection.get(connection) ?? []), command]);
     }
-    const nowMs = performance.now();
-    for (const connection of this.registry.connections)
-      connection.setPendingCommands(commandsByConnection.get(connection) ?? [], nowMs);
+    return this.registry.visitConnections((connection, nowMs) =>
+      connection.setPendingCommands(commandsByConnection.get(connection) ?? [], nowMs),
+    );
   }
 
   private async uploadResults(results: QueuedResult[]): Promise<void> {

@@ -1,5 +1,8 @@
 import type { GatewayCommand, Tracker } from "@hereabouts/contract";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { isImei } from "../protocols/protocol";
+
+const VISITS_PER_ITERATION = 200;
 
 /** The part of a TrackerConnection that does not depend on its protocol. */
 export interface Connection {
@@ -28,6 +31,15 @@ export class ConnectionRegistry {
     this.connections.delete(connection);
     if (this.connectionsByTrackerId.get(connection.trackerId) === connection)
       this.connectionsByTrackerId.delete(connection.trackerId);
+  }
+
+  /** Yields between groups of connections, so that writing to a whole fleet does not delay an alarm. */
+  async visitConnections(visit: (connection: Connection, nowMs: number) => void): Promise<void> {
+    let visitCount = 0;
+    for (const connection of this.connections) {
+      visit(connection, performance.now());
+      if (++visitCount % VISITS_PER_ITERATION === 0) await yieldToEventLoop();
+    }
   }
 
   findConnection({ imei, protocolDeviceId }: Pick<Tracker, "imei" | "protocolDeviceId">): Connection | undefined {

@@ -7,12 +7,14 @@ import { isImei, ProtocolError, type Message, type Protocol } from "../protocols
 import type { ReportQueue } from "../reports/ReportQueue";
 import type { Connection, ConnectionRegistry } from "./ConnectionRegistry";
 import { FrameReader, type FrameListener } from "./FrameReader";
+import type { ReadScheduler } from "./ReadScheduler";
 
 /** `firmware` is the only field of unbounded length. This limit keeps a report under 1 KB, and a batch under 1 MB. */
 const MAX_FIRMWARE_LENGTH = 100;
 
 export interface ConnectionContext extends GatewayContext {
   registry: ConnectionRegistry;
+  readScheduler: ReadScheduler;
   reportQueue: ReportQueue;
   commandDispatcher: CommandDispatcher;
 }
@@ -31,13 +33,9 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
     private readonly protocol: Protocol<Frame>,
     private readonly socket: Socket,
   ) {
-    const { limits, registry } = context;
-    this.frameReader = new FrameReader(protocol.createFramer(), limits.frameStallTimeoutMs, this);
+    const { limits, registry, readScheduler } = context;
+    this.frameReader = new FrameReader(socket, protocol.createFramer(), readScheduler, this);
     this.closeAtMs = performance.now() + limits.identificationTimeoutMs;
-    socket.on("data", (chunk) => {
-      this.frameReader.readChunk(chunk, performance.now());
-      if (this.queuedReportCount > limits.throttleReportCount) socket.pause();
-    });
     socket.on("error", (error) => this.close(error.message));
     socket.on("close", () => {
       this.stopReading();
@@ -45,13 +43,16 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
     });
   }
 
+  get isThrottled(): boolean {
+    return this.queuedReportCount > this.context.limits.throttleReportCount;
+  }
+
   setPendingCommands(commands: GatewayCommand[], nowMs: number): void {
     this.commandChannel?.setPendingCommands(commands, nowMs);
   }
 
   checkDeadlines(nowMs: number): void {
-    if (this.socket.isPaused()) this.socket.resume();
-    else this.frameReader.checkDeadlines(nowMs);
+    this.frameReader.checkDeadlines(nowMs, this.context.limits.frameStallTimeoutMs);
     this.commandChannel?.checkDeadlines(nowMs);
     if (nowMs < this.closeAtMs) return;
     if (this.trackerId) this.close("idle timeout");
@@ -63,7 +64,8 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
   }
 
   stopReading(): void {
-    this.frameReader.stopReading(performance.now());
+    this.frameReader.stopReading();
+    this.commandChannel = undefined;
   }
 
   close(reason: string): void {
@@ -80,7 +82,7 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
       if (!reports.some((report) => report.alarms)) this.writeBytes(reply);
       return;
     }
-    if (!this.trackerId && !this.socket.destroyed) this.bindTracker(trackerId, frame);
+    if (!this.trackerId && !this.socket.destroyed) this.bindTracker(trackerId, message.commandAddress);
     const isReplyImmediate = isHeartbeat || reports.length === 0;
     if (isReplyImmediate) this.writeBytes(reply);
     if (reports.length > 0)
@@ -104,12 +106,12 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
     this.close(message);
   }
 
-  private bindTracker(trackerId: string, identityFrame: Frame): void {
+  private bindTracker(trackerId: string, commandAddress?: string): void {
     const { registry, limits, commandDispatcher, logger } = this.context;
     this.trackerId = trackerId;
     this.commandChannel = new CommandChannel({
       protocol: this.protocol,
-      identityFrame,
+      commandAddress,
       responseTimeoutMs: limits.commandResponseTimeoutMs,
       writeBytes: (bytes) => this.writeBytes(bytes),
       onResult: (commandId, response) => commandDispatcher.recordResult(commandId, response),
@@ -137,7 +139,6 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
     this.queuedReportCount += reportCount;
     this.context.reportQueue.enqueueReports(trackerId, reports, (outcome) => {
       this.queuedReportCount -= reportCount;
-      if (this.queuedReportCount === 0 && this.socket.isPaused()) this.socket.resume();
       if (outcome !== "dropped") this.writeBytes(acknowledgement);
       if (outcome === "stored" && trackerId === this.trackerId) this.commandChannel?.startSetup(performance.now());
     });

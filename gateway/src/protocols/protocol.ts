@@ -6,6 +6,8 @@ export type DecodedReport = Omit<Report, "imei" | "protocolDeviceId" | "received
 export interface Message {
   /** An IMEI if it has 15 digits, otherwise a protocolDeviceId. Defaults to the id of the connection's tracker. */
   trackerId?: string;
+  /** Protocol-specific text that the encoder needs to address this tracker. */
+  commandAddress?: string;
   reports: DecodedReport[];
   /** Sent after the server has answered 200 for all of `reports`, or at once if `isHeartbeat` is true. */
   reply?: Buffer;
@@ -21,9 +23,9 @@ export interface Framer<Frame> {
   flushFrames(): Iterable<Frame>;
 }
 
-export interface RequestContext<Frame> {
-  /** The frame that identified the tracker on this connection. */
-  identityFrame: Frame;
+export interface RequestContext {
+  /** From the message that identified the tracker on this connection. */
+  commandAddress?: string;
   /** Number of earlier requests on this connection. */
   requestIndex: number;
   /** Number of earlier attempts of this command that timed out. */
@@ -42,7 +44,7 @@ export interface TrackerRequest<Frame> {
 }
 
 /** One request and response of a command. A command is applied when all its steps have completed in order. */
-export type CommandStep<Frame> = (context: RequestContext<Frame>) => TrackerRequest<Frame>;
+export type CommandStep<Frame> = (context: RequestContext) => TrackerRequest<Frame>;
 
 export interface Protocol<Frame> {
   createFramer(): Framer<Frame>;

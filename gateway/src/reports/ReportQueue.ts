@@ -49,6 +49,10 @@ function settleReport(group: ReportGroup, outcome: ReportOutcome): void {
   if (--group.unsettledCount === 0) group.onSettled(group.outcome);
 }
 
+function getFirstSequenceNumber(queue: UploadQueue<QueuedReport>): number {
+  return queue.waitingItems.peekFront()?.sequenceNumber ?? Infinity;
+}
+
 /** Holds reports, up to limits.maxQueuedReportCount, until the server has answered 200 for them. */
 export class ReportQueue {
   private readonly alarmQueue: UploadQueue<QueuedReport>;
@@ -120,8 +124,6 @@ export class ReportQueue {
   }
 
   private dropOldestRoutineReport(): void {
-    const getFirstSequenceNumber = (queue: UploadQueue<QueuedReport>): number =>
-      queue.waitingItems.peekFront()?.sequenceNumber ?? Infinity;
     const oldestReport = this.routineQueues
       .reduce((oldest, queue) => (getFirstSequenceNumber(queue) < getFirstSequenceNumber(oldest) ? queue : oldest))
       .waitingItems.shift();
@@ -142,7 +144,10 @@ export class ReportQueue {
     const { rejectedReports } = await serverClient.postReports(batch.map((report) => report.json));
     const rejectionCodeByIndex = new Map(rejectedReports.map(({ index, code }) => [index, code]));
     this.reportCount -= batch.length;
-    batch.forEach(({ alarmKey, group }, index) => {
+    batch.forEach((report, index) => {
+      const { alarmKey, group } = report;
+      // Queue entries end up in the old generation, where a dead one would keep its text until the next full collection.
+      report.json = "";
       const code = rejectionCodeByIndex.get(index);
       if (code)
         rateLimitedLogger.writeLine("warn", { trackerId: group.trackerId }, LOG_MESSAGE_BY_REJECTION_CODE[code]);

@@ -19,7 +19,7 @@ const INITIAL_CRC_BUDGET_BYTES = 32 * MAX_BODY_LENGTH;
 const CRC_BUDGET_PER_CONSUMED_BYTE = 4;
 
 export function encodeEviewFrame({ flags, sequenceId, command, items }: EviewFrame): Buffer {
-  const bytes = Buffer.concat([Buffer.from([MARKER, flags, 0, 0, 0, 0, 0, 0, command]), ...encodeItems(items)]);
+  const bytes = Buffer.from([MARKER, flags, 0, 0, 0, 0, 0, 0, command, ...encodeItems(items)]);
   const body = bytes.subarray(OFFSET.body);
   bytes.writeUInt16LE(body.length, OFFSET.bodyLength);
   bytes.writeUInt16LE(crc16xmodem(body), OFFSET.crc);

@@ -14,8 +14,10 @@ export function encodeInt32(...values: number[]): Buffer {
   return bytes;
 }
 
-export function encodeItems(items: Item[]): Buffer[] {
-  return items.flatMap(({ key, value }) => [Buffer.from([value.length + 1, key]), value]);
+export function encodeItems(items: Item[]): number[] {
+  const bytes: number[] = [];
+  for (const { key, value } of items) bytes.push(value.length + 1, key, ...value);
+  return bytes;
 }
 
 /** An item whose length is 0, or exceeds `bytes`, extends to the end of `bytes`. */

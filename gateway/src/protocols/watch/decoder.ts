@@ -3,6 +3,9 @@ import { parseNumber, parsePercent, splitContent } from "./fields";
 import { encodeWatchFrame, type WatchFrame } from "./framing";
 import { decodeLocation } from "./location";
 
+/** The index of every command to a watch that sends indexes. */
+const COMMAND_INDEX = "0001";
+
 /** A command's keyword has no reply, because the watch would execute the reply as a new command. */
 const REPLY_BY_KEYWORD = new Map([
   ["LK", "LK"],
@@ -52,6 +55,7 @@ export function decodeWatchFrame(frame: WatchFrame): Message {
   const replyContent = getReplyContent(keyword, fields);
   return {
     trackerId: frame.deviceId,
+    commandAddress: `${frame.prefix}*${frame.deviceId}*${frame.index ? COMMAND_INDEX : ""}`,
     reports: report ? [report] : [],
     reply: replyContent ? encodeWatchFrame(frame, replyContent) : undefined,
     isHeartbeat: keyword === "LK",

@@ -1,5 +1,5 @@
 import { MAX_SOS_CONTACTS, type CommandPayload } from "@hereabouts/contract";
-import type { CommandStep } from "../protocol";
+import type { CommandStep, TrackerResponse } from "../protocol";
 import { splitContent } from "./fields";
 import { encodeWatchFrame, type WatchFrame } from "./framing";
 
@@ -7,12 +7,14 @@ import { encodeWatchFrame, type WatchFrame } from "./framing";
 function createStep(content: string, isResponseOptional = false): CommandStep<WatchFrame> {
   const { keyword } = splitContent(content);
   const confirmationPattern = new RegExp(`^${keyword === "SOS" ? "SOS3?" : keyword}(,|$)`, "i");
-  return ({ identityFrame: { prefix, deviceId, index }, retryCount }) => ({
+  const matchResponse = (frame: WatchFrame): TrackerResponse | undefined =>
+    confirmationPattern.test(frame.content) ? { state: "applied" } : undefined;
+  return ({ commandAddress = "", retryCount }) => {
+    const [prefix = "", deviceId = "", index] = commandAddress.split("*");
     // Some watches accept only their own prefix and others only SG, so retries alternate.
-    bytes: encodeWatchFrame({ prefix: retryCount % 2 ? "SG" : prefix, deviceId, index: index && "0001" }, content),
-    isResponseOptional,
-    matchResponse: (frame) => (confirmationPattern.test(frame.content) ? { state: "applied" } : undefined),
-  });
+    const bytes = encodeWatchFrame({ prefix: retryCount % 2 ? "SG" : prefix, deviceId, index }, content);
+    return { bytes, isResponseOptional, matchResponse };
+  };
 }
 
 export function encodeWatchCommand({ kind, value }: CommandPayload): CommandStep<WatchFrame>[] {
