@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: spacing.xxs },
   titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
-  text: { flexShrink: 1 },
+  text: { maxWidth: "100%" },
 });
