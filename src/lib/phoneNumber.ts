@@ -5,14 +5,28 @@ import {
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
   type CountryCode,
-} from "libphonenumber-js/min";
+  type PhoneNumber,
+} from "libphonenumber-js/max";
+import mobileExamples from "libphonenumber-js/mobile/examples";
 
 function getPhoneRegion(): CountryCode | undefined {
   const regionCode = getLocales()[0].regionCode;
   return regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
 }
 
-/** Returns the E.164 form of `text`, reading a national number in the phone's region. Null for an impossible length. */
+/**
+ * isPossible alone accepts most numbers that lack a digit, and isValid alone rejects ranges that are newer than the
+ * library's metadata. A number in an unknown range therefore passes if it has the length of a mobile number.
+ */
+function isCompleteNumber(phoneNumber: PhoneNumber): boolean {
+  const { length } = phoneNumber.nationalNumber;
+  return (
+    phoneNumber.isValid() ||
+    phoneNumber.getPossibleCountries().some((country) => mobileExamples[country].length === length)
+  );
+}
+
+/** Returns the E.164 form of `text`, reading a national number in the phone's region. Null if it cannot be dialled. */
 export function parsePhoneNumber(text: string): string | null {
   // Numbers that are copied from a contact contain invisible direction marks.
   const visibleText = text
@@ -24,7 +38,7 @@ export function parsePhoneNumber(text: string): string | null {
     extract: false,
   });
   // A tracker cannot dial an extension.
-  if (!phoneNumber?.isPossible() || phoneNumber.ext) return null;
+  if (!phoneNumber || phoneNumber.ext || !isCompleteNumber(phoneNumber)) return null;
   return phoneNumberSchema.safeParse(phoneNumber.number).data ?? null;
 }
 

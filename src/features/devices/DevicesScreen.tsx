@@ -6,6 +6,7 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
+  Icon,
   IconButton,
   Screen,
   Skeleton,
@@ -18,44 +19,40 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { DeviceCard } from "./components/DeviceCard";
+import { useMatchingDeviceIds } from "./useMatchingDeviceIds";
 
 const MIN_SEARCHABLE_DEVICE_COUNT = 10;
 
-/** Removes the differences in letter case, accents and apostrophe style. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .trim()
-    .toLowerCase();
-}
-
-function useMatchingDeviceIds(searchText: string): string[] {
-  const query = normalizeSearchText(searchText);
-  return useDeviceStore(
-    useShallow(({ devicesById }) =>
-      Object.values(devicesById)
-        .filter(({ name }) => !query || normalizeSearchText(name).includes(query))
-        .map(({ id }) => id),
-    ),
-  );
-}
-
-function ListPlaceholder({ isSearching }: { isSearching: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const isLoaded = useDeviceStore((state) => state.isLoaded);
+function LoadingState(): ReactNode {
   const syncError = useConnectionStore((state) => state.syncError);
-  if (!isLoaded)
-    return syncError ? (
-      <ErrorNotice error={syncError} onRetry={() => void synchronizeData()} />
-    ) : (
-      <Skeleton heights={[128, 128, 128]} />
-    );
-  if (isSearching) return <EmptyState icon="search" title={t("devices.list.noMatch")} />;
+  if (!syncError) return <Skeleton heights={[128, 128, 128]} />;
+  return <ErrorNotice error={syncError} onRetry={() => void synchronizeData()} />;
+}
+
+function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const trailing = text ? (
+    <IconButton
+      variant="plain"
+      icon="close-circle"
+      accessibilityLabel={t("devices.list.clearSearch")}
+      onPress={() => onChange("")}
+    />
+  ) : (
+    <View style={styles.searchIcon}>
+      <Icon name="search" color="secondaryText" />
+    </View>
+  );
   return (
-    <EmptyState icon="watch-outline" title={t("devices.list.emptyTitle")} message={t("devices.list.emptyMessage")} />
+    <TextField
+      label={t("devices.list.search")}
+      value={text}
+      onChangeText={onChange}
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={trailing}
+    />
   );
 }
 
@@ -70,6 +67,7 @@ export function DevicesScreen(): ReactNode {
   const isLongList = deviceCount >= MIN_SEARCHABLE_DEVICE_COUNT;
   const [searchText, setSearchText] = useState("");
   const deviceIds = useMatchingDeviceIds(isLongList ? searchText : "");
+  const openAddDevice = (): void => navigation.navigate("AddDevice");
 
   const joinButton = (
     <Button
@@ -83,24 +81,16 @@ export function DevicesScreen(): ReactNode {
   const longListHeader = (
     <View style={styles.header}>
       {joinButton}
-      <TextField
-        label={t("devices.list.search")}
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          searchText !== "" && (
-            <IconButton
-              variant="plain"
-              icon="close-circle"
-              accessibilityLabel={t("devices.list.clearSearch")}
-              onPress={() => setSearchText("")}
-            />
-          )
-        }
-      />
+      <SearchField text={searchText} onChange={setSearchText} />
     </View>
+  );
+  const emptyState = isLongList ? (
+    <EmptyState icon="search" title={t("devices.list.noMatch")} />
+  ) : (
+    <EmptyState icon="watch-outline" title={t("devices.list.emptyTitle")} message={t("devices.list.emptyMessage")}>
+      <Button icon="add" label={t("devices.list.addFirst")} isDisabled={isOffline} onPress={openAddDevice} />
+      {joinButton}
+    </EmptyState>
   );
 
   return (
@@ -123,8 +113,8 @@ export function DevicesScreen(): ReactNode {
         keyExtractor={(deviceId) => deviceId}
         renderItem={({ item }) => <DeviceCard deviceId={item} />}
         ListHeaderComponent={isLongList ? longListHeader : null}
-        ListEmptyComponent={<ListPlaceholder isSearching={isLongList} />}
-        ListFooterComponent={<View style={styles.footer}>{!isLongList && joinButton}</View>}
+        ListEmptyComponent={isLoaded ? emptyState : <LoadingState />}
+        ListFooterComponent={<View style={styles.footer}>{deviceCount > 0 && !isLongList && joinButton}</View>}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[contentStyle, styles.list]}
@@ -136,7 +126,7 @@ export function DevicesScreen(): ReactNode {
             icon="add"
             accessibilityLabel={t("devices.list.add")}
             isDisabled={isOffline}
-            onPress={() => navigation.navigate("AddDevice")}
+            onPress={openAddDevice}
           />
         </View>
       )}
@@ -147,6 +137,7 @@ export function DevicesScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   header: { gap: spacing.lg, marginBottom: spacing.xs },
+  searchIcon: { paddingHorizontal: spacing.md },
   footer: { paddingBottom: sizes.floatingButton + spacing.md },
   addButton: { position: "absolute", right: spacing.page },
 });

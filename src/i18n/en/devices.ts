@@ -19,6 +19,7 @@ export const devices = {
   list: {
     count: "{{count}} of {{limit}}",
     add: "Add a device",
+    addFirst: "Add a tracker",
     join: "Join with a code",
     search: "Search by name",
     clearSearch: "Clear search",
@@ -94,17 +95,17 @@ export const devices = {
     History: "History",
     Sharing: "Sharing",
   },
-  sections: { settings: "Settings", links: "Keep watch", tracker: "Tracker" },
+  sections: { settings: "Settings", links: "Monitoring", tracker: "Tracker" },
   command: {
     pending: "Pending",
     waiting: "Waiting for the tracker to confirm {{change}}",
-    timeout: "Failed: the tracker did not confirm {{change}} within 10 minutes. Check that it is on and has signal.",
+    timeout: "Failed: the tracker did not confirm {{change}}. Check that it is on and has signal.",
     rejected: "Failed: the tracker refused {{change}}.",
   },
   frequency: {
     title: "Update frequency",
     message: "How often the tracker sends its position. More updates use more battery.",
-    change: "updates every {{interval}}",
+    change: "the change to {{interval}}",
     hints: {
       "10s": "For a search. Drains the battery fast.",
       "30s": "For following an outing",

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getBatteryLevel } from "./BatteryIcon";
+import { DeviceAvatar } from "./DeviceAvatar";
 import { StatusBadge } from "./StatusBadge";
 
 function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
@@ -28,19 +29,23 @@ export function DeviceSummary({ device }: { device: Device }): ReactNode {
   const isApproximate = lastFix !== null && lastFix.accuracyM > MAX_FENCE_ACCURACY_M;
   return (
     <SummaryCard>
-      <Inline>
-        <StatusBadge device={device} />
-        <Badge
-          icon={voicePlan ? "call" : "call-outline"}
-          label={t(voicePlan ? "devices.summary.hasVoicePlan" : "devices.summary.noVoicePlan")}
-        />
-        {isApproximate && <Badge tone="warning" label={t("devices.summary.approximate")} />}
-      </Inline>
+      <View style={styles.identity}>
+        <DeviceAvatar device={device} />
+        <Inline style={styles.badges}>
+          <StatusBadge device={device} />
+          <Badge
+            icon={voicePlan ? "call" : "call-outline"}
+            label={t(voicePlan ? "devices.summary.hasVoicePlan" : "devices.summary.noVoicePlan")}
+          />
+          {isApproximate && <Badge tone="warning" label={t("devices.summary.approximate")} />}
+          {isBatteryLow && <Badge tone="danger" icon="battery-dead" label={t("devices.summary.lowBattery")} />}
+        </Inline>
+      </View>
       <Inline style={styles.figures}>
         <ProgressRing
           fraction={(batteryPct ?? 0) / 100}
           value={batteryPct === null ? "–" : t("common.units.percent", { value: String(batteryPct) })}
-          label={t(isBatteryLow ? "devices.summary.lowBattery" : "devices.summary.battery")}
+          label={t("devices.summary.battery")}
           color={isBatteryLow ? "danger" : "accent"}
         />
         <View style={styles.ages}>
@@ -58,6 +63,8 @@ export function DeviceSummary({ device }: { device: Device }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  badges: { flex: 1 },
   figures: { columnGap: spacing.page, rowGap: spacing.md },
   ages: { flexShrink: 1, gap: spacing.sm },
 });
