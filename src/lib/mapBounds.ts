@@ -3,7 +3,7 @@ import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type Coordinates } from "@hereabout
 
 /** The latitude limit of the Web Mercator projection. */
 const MAX_LATITUDE = 85;
-const WORLD_BOUNDS: MapBounds = { south: -50, north: 70, west: -80, east: 60 };
+export const WORLD_BOUNDS: MapBounds = { south: -50, north: 70, west: -80, east: 60 };
 
 function clampLatitude(lat: number): number {
   return Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));

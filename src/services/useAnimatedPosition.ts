@@ -11,6 +11,7 @@ export function useAnimatedPosition(target: Coordinates, isAnimated = false): Co
   const { lat, lng } = target;
   const isEnabled = !useReducedMotion() && isAnimated;
   const [position, setPosition] = useState({ lat, lng });
+  if (!isEnabled && (position.lat !== lat || position.lng !== lng)) setPosition({ lat, lng });
   const getCurrentPosition = useEffectEvent(() => position);
 
   useEffect(() => {
@@ -29,5 +30,5 @@ export function useAnimatedPosition(target: Coordinates, isAnimated = false): Co
     return () => cancelAnimationFrame(frameId);
   }, [lat, lng, isEnabled]);
 
-  return isEnabled ? position : target;
+  return position;
 }

@@ -1,3 +1,4 @@
+import { WORLD_BOUNDS } from "@/lib/mapBounds";
 import { MAP_COLORS } from "@/services/mapColors";
 import { MAP_FIT_MARGIN, type MapViewProps } from "@/services/mapComponents";
 import { useMapCamera } from "@/services/useMapCamera";
@@ -7,7 +8,7 @@ import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactNode } from "react";
 import "./map.css";
 import { getNearestLatLng, LeafletMapContext, ReferenceLongitudeContext } from "./mapContext";
-import { StreetLayer } from "./StreetLayer";
+import { STREET_BOUNDS, StreetLayer } from "./StreetLayer";
 
 const ANIMATION_DURATION_SEC = 0.6;
 
@@ -21,13 +22,16 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
 
   const reportGesture = useMapCamera(props, {
     size: view,
-    fitBounds: ({ south, west, north, east }, animate) =>
+    fitBounds: (bounds, animate) => {
+      // The offline tiles would be invisible in a view of the world.
+      const { south, west, north, east } = bounds === WORLD_BOUNDS ? STREET_BOUNDS : bounds;
       map?.flyToBounds(latLngBounds([south, west], [north, east]), {
         paddingTopLeft: [MAP_FIT_MARGIN, top + MAP_FIT_MARGIN],
         paddingBottomRight: [MAP_FIT_MARGIN, bottom + MAP_FIT_MARGIN],
         duration: ANIMATION_DURATION_SEC,
         animate,
-      }),
+      });
+    },
     panTo: (position, animate) => {
       const center = map?.project(getNearestLatLng(position, map.getCenter().lng)).add(point(0, (bottom - top) / 2));
       if (center) map?.panTo(map.unproject(center), { animate });
@@ -38,7 +42,7 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
 
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
-    const options = { zoomControl: false, zoomAnimation: false, trackResize: false, zoomSnap: 0, maxZoom: 19 };
+    const options = { zoomControl: false, zoomAnimation: false, trackResize: false, zoomSnap: 0.5, maxZoom: 19 };
     const map = new LeafletMap(container, { ...options, keyboard: false, center: [0, 0], zoom: 0 });
     map.attributionControl.setPrefix(false).setPosition("bottomleft");
     map.on("click", (event) => handleClick(event));
@@ -70,6 +74,7 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
         aria-label={accessibilityLabel}
         data-interactive={isInteractive}
         onWheelCapture={reportGesture}
+        onTouchMoveCapture={reportGesture}
         style={style}
       />
       {map && (

@@ -1,10 +1,14 @@
 import type { MapColors } from "@/services/mapColors";
+import type { MapBounds } from "@/services/mapComponents";
 import { GridLayer, type Coords, type DoneCallback } from "leaflet";
 import { TILE_INDEXES, TILE_ZOOM } from "../../src/streets/tileIndexes";
 import { drawSourceTile } from "./drawSourceTile";
 import { loadSourceTile, TILE_EXTENT } from "./sourceTiles";
 
 const CANVAS_SIZE = 512;
+
+/** A region in the middle of the offline tiles. */
+export const STREET_BOUNDS: MapBounds = { south: 37.764, north: 37.772, west: -122.454, east: -122.443 };
 
 /** Draws the offline vector tiles at any zoom. A canvas stays blank if its source tiles fail to load. */
 export class StreetLayer extends GridLayer {

@@ -11,7 +11,7 @@ const SHAPE_STYLES: { kind: ShapeKind; color: keyof MapColors; lineWidth?: numbe
   { kind: "road", color: "road", lineWidth: 48 },
   { kind: "majorRoad", color: "majorRoad", lineWidth: 72 },
 ];
-const LABEL_FONT_SIZE = 11;
+const LABEL_FONT_SIZE = 12;
 
 function drawShapes(context: CanvasRenderingContext2D, tile: SourceTile, scale: number, colors: MapColors): void {
   context.save();
@@ -34,7 +34,7 @@ function drawShapes(context: CanvasRenderingContext2D, tile: SourceTile, scale: 
 function drawLabels(context: CanvasRenderingContext2D, tile: SourceTile, scale: number, colors: MapColors): void {
   const tileBox = bounds([0, 0], [TILE_EXTENT * scale, TILE_EXTENT * scale]);
   const boxesByText = new Map<string, Bounds>();
-  context.font = `${LABEL_FONT_SIZE}px system-ui, sans-serif`;
+  context.font = `${LABEL_FONT_SIZE}px Roboto, system-ui, sans-serif`;
   context.textAlign = "center";
   context.textBaseline = "middle";
   context.fillStyle = colors.label;

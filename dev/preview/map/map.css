@@ -15,7 +15,8 @@ div.leaflet-container .leaflet-bottom {
 }
 
 div.leaflet-container .leaflet-control-attribution {
-  margin: 0 0 4px 16px;
+  margin: 0 0 2px 16px;
+  font-size: 10px;
   border-radius: 8px;
   background: var(--land);
   color: var(--label);

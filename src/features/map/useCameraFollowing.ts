@@ -18,6 +18,7 @@ export function getLastFixes(): Fix[] {
 
 export function getOverviewBounds(positions: Coordinates[]): MapBounds {
   const bounds = getMapBounds(positions, OVERVIEW_MARGIN_M);
+  if (positions.length === 0) return bounds;
   const { south, north, west, east } = bounds;
   return expandBounds(bounds, MARKER_MARGIN_RATIOS.lat * (north - south), MARKER_MARGIN_RATIOS.lng * (east - west));
 }

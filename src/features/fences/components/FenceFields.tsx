@@ -17,7 +17,7 @@ export function FenceFields({ control, radiusM }: { control: FenceForm["control"
   return (
     <>
       <View style={styles.textFields}>
-        <View style={styles.name}>
+        <View style={styles.column}>
           <FormField
             control={control}
             name="name"
@@ -26,7 +26,7 @@ export function FenceFields({ control, radiusM }: { control: FenceForm["control"
             returnKeyType="done"
           />
         </View>
-        <View style={styles.radius}>
+        <View style={styles.column}>
           <FormField
             control={control}
             name="radiusM"
@@ -58,6 +58,5 @@ export function FenceFields({ control, radiusM }: { control: FenceForm["control"
 
 const styles = StyleSheet.create({
   textFields: { flexDirection: "row", gap: spacing.md },
-  name: { flex: 3 },
-  radius: { flex: 2 },
+  column: { flex: 1 },
 });

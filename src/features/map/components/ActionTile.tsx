@@ -2,11 +2,8 @@ import type { ActionControlProps } from "@/features/devices/actions/actionContro
 import { createStyleHook, radii, sizes, spacing } from "@/theme";
 import { Icon, Text, Touchable } from "@/ui";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
-
-/** One of the four actions of the device card. With large text, two tiles share a row instead of four. */
+/** One of the four actions of the device card. With large text, the tiles grow and wrap. */
 export function ActionTile({
   label,
   icon,
@@ -15,14 +12,20 @@ export function ActionTile({
   isPrimary,
 }: ActionControlProps & { isPrimary?: boolean }): ReactNode {
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? "40%" : 0;
+  // The line break makes the intrinsic width that of one line, so that four tiles fit a row.
+  const twoLineLabel = label.replace(/ (?=\S+$)/, "\n");
   const isInk = isPrimary && !isDisabled;
   const color = isInk ? "onInk" : "text";
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={[styles.tile, isInk && styles.inkTile, { flexBasis }]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, isInk && styles.inkTile]}
+    >
       <Icon name={icon} color={color} />
       <Text variant="badge" color={color} isCentered style={styles.label}>
-        {label}
+        {twoLineLabel}
       </Text>
     </Touchable>
   );
@@ -31,6 +34,7 @@ export function ActionTile({
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
+    minWidth: "21%",
     alignItems: "center",
     gap: spacing.xs,
     minHeight: sizes.largeButton,

@@ -5,6 +5,7 @@ import { usePlatformServices } from "@/services/PlatformServices";
 import { useDevice } from "@/stores/deviceStore";
 import { lightTheme, summaryTheme, ThemeContext, useTheme } from "@/theme";
 import type { Device, Fix } from "@hereabouts/contract";
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getBatteryText } from "../batteryText";
@@ -38,6 +39,7 @@ function FixMarker({
   const { t } = useTranslation();
   const { MapMarker } = usePlatformServices().map;
   const theme = useTheme();
+  const isFocused = useIsFocused();
   const status = useDeviceStatus(device);
   const age = useAgeText(fix.ts) ?? "";
   const [photoDisplayCount, setPhotoDisplayCount] = useState(0);
@@ -49,7 +51,7 @@ function FixMarker({
         {...MARKER_SIZE}
         position={fix}
         anchor="bottom"
-        isAnimated
+        isAnimated={isFocused}
         zIndex={isSelected ? MARKER_LAYERS.selectedDevice : MARKER_LAYERS.device}
         accessibilityLabel={t("map.marker", {
           name,

@@ -31,11 +31,11 @@ interface StatusChipProps {
 export function StatusChip({ status, selectedDeviceId, onSelect }: StatusChipProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const summary = useSyncExternalStore(subscribeToStatuses, () => {
+  const subject = useSyncExternalStore(subscribeToStatuses, () => {
     const devices = listDevicesWithStatus(status);
-    return devices.length > 1 ? t("map.deviceCount", { count: devices.length }) : devices[0]?.name;
+    return devices.length > 1 ? String(devices.length) : devices[0]?.name;
   });
-  if (summary === undefined) return null;
+  if (subject === undefined) return null;
 
   const selectNextDevice = (): void => {
     const deviceIds = listDevicesWithStatus(status).map(({ id }) => id);
@@ -49,8 +49,8 @@ export function StatusChip({ status, selectedDeviceId, onSelect }: StatusChipPro
       <Text variant="label" color={foreground}>
         {t(`devices.status.${status}`)}
       </Text>
-      <Text variant="caption" color={foreground} numberOfLines={1} style={styles.summary}>
-        {summary}
+      <Text variant="caption" color={foreground} numberOfLines={1} style={styles.subject}>
+        {t("map.statusSubject", { subject })}
       </Text>
     </Touchable>
   );
@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.input,
+    borderRadius: radii.pill,
     boxShadow: floatingShadow,
   },
-  summary: { flexShrink: 1, maxWidth: 3 * sizes.touchTarget },
+  subject: { flexShrink: 1, maxWidth: 3 * sizes.touchTarget },
 });
