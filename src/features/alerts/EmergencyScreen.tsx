@@ -1,10 +1,10 @@
-import { OpenInMapsAction } from "@/features/devices/actions/OpenInMapsAction";
 import { LocateButton } from "@/features/devices/components/LocateButton";
+import { getErrorText } from "@/i18n/errorText";
 import type { ScreenProps } from "@/lib/navigation";
 import { useIsOffline } from "@/stores/connectionStore";
 import { useDevice } from "@/stores/deviceStore";
 import { emergencyTheme, spacing, ThemeContext, useTheme } from "@/theme";
-import { Button, EmptyState, ErrorNotice, OfflineBanner, Screen, Text } from "@/ui";
+import { EmptyState, ErrorNotice, Notice, OfflineBanner, Screen, Text } from "@/ui";
 import { hasRole } from "@hereabouts/contract";
 import { StatusBar } from "expo-status-bar";
 import { useRef, type ReactNode } from "react";
@@ -20,6 +20,9 @@ import { ResponderCard } from "./components/ResponderCard";
 import { EmergencyTimes } from "./components/EmergencyTimes";
 import { getEmergencyPositions } from "./emergencyPositions";
 import { useAcknowledgement, useAlert } from "./hooks";
+
+/** A longer name is set smaller, so that it leaves room for the position. */
+const MAX_HEADLINE_LENGTH = 20;
 
 export function EmergencyScreen(props: ScreenProps<"Emergency">): ReactNode {
   return <EmergencyView key={props.route.params.alertId} {...props} />;
@@ -46,6 +49,7 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
     );
   }
 
+  const name = device?.name ?? alert?.deviceName ?? "";
   const isOpen = !alert?.ackAt;
   const positions = getEmergencyPositions(alert, device?.lastFix ?? null);
   const scrollToResult = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
@@ -57,26 +61,26 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
         <EmergencyHeader type={(alert ? getEmergencyParams(alert) : params).type} onClose={() => navigation.goBack()} />
         <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
           <ThemeContext value={appTheme}>
-            {isOpen && <ErrorNotice error={acknowledgement.error} onRetry={acknowledgeAlert} />}
-            {!alert && !isOffline && <ErrorNotice error={error} onRetry={refetch} />}
+            {isOpen && acknowledgement.isError ? (
+              <Notice
+                tone="danger"
+                icon="alert-circle"
+                message={t("alerts.emergency.acknowledgeFailed", { cause: getErrorText(acknowledgement.error) })}
+              />
+            ) : (
+              !alert && !isOffline && <ErrorNotice error={error} onRetry={refetch} />
+            )}
             <OfflineBanner />
+            <NextEmergencyLink alertId={params.alertId} />
           </ThemeContext>
           <View style={styles.summary}>
-            <Text variant="headline" numberOfLines={2}>
-              {device?.name ?? alert?.deviceName}
-            </Text>
+            <Text variant={name.length > MAX_HEADLINE_LENGTH ? "figure" : "headline"}>{name}</Text>
             {alert && <EmergencyTimes alert={alert} />}
           </View>
           {alert?.ackAt && <ResponderCard alert={alert} ackAt={alert.ackAt} />}
-          <NextEmergencyLink alertId={params.alertId} />
           <EmergencyPositionCard positions={positions}>
             <ThemeContext value={appTheme}>{positions && <EmergencyMap {...positions} />}</ThemeContext>
           </EmergencyPositionCard>
-          {positions && (
-            <OpenInMapsAction position={positions.newest}>
-              {(props) => <Button {...props} variant="secondary" />}
-            </OpenInMapsAction>
-          )}
           {device && (isOpen || hasRole(device.role, "manager")) && <LocateButton deviceId={device.id} />}
           {isOpen && (
             <Text variant="caption" color="secondaryText" isCentered>
@@ -97,6 +101,6 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: emergencyTheme.colors.page },
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   summary: { gap: spacing.xxs, marginBottom: spacing.sm },
 });

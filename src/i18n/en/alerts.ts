@@ -15,7 +15,7 @@ export const alerts = {
     lastHeard: "Last heard: {{time}}",
     insideFence: "Was inside {{fence}}",
     outsideFences: "Was not inside a fence",
-    receivedLate: "Arrived late: {{time}}",
+    receivedLate: "Received late: {{time}}",
   },
   acknowledgedBy: {
     self: "Acknowledged by you",
@@ -33,6 +33,7 @@ export const alerts = {
     call: "Call device",
     acknowledge: "Acknowledge",
     acknowledged: "Acknowledged",
+    acknowledgeFailed: "Not acknowledged yet. {{cause}}",
     responding: {
       self: "You are responding",
       member: "{{email}} is responding",
@@ -44,7 +45,7 @@ export const alerts = {
     otherAlerts_other: "{{count}} more open. Next: {{title}}",
     map: "Map of the emergency",
     positionUnknown: "Position unknown",
-    positionUnknownHint: "It will appear here as soon as the tracker sends one.",
+    positionUnknownHint: "It appears when the tracker sends one.",
     positionAge: {
       atAlert: "Position {{age}}",
       lastKnown: "Last known position {{age}}",

@@ -1,5 +1,5 @@
 import { CallAction } from "@/features/devices/actions/CallAction";
-import { spacing } from "@/theme";
+import { emergencyTheme, radii, spacing } from "@/theme";
 import { Button, useBottomInset } from "@/ui";
 import type { Device } from "@hereabouts/contract";
 import type { ReactNode } from "react";
@@ -45,6 +45,13 @@ export function EmergencyActions({ device, isOpen, isAcknowledging, onAcknowledg
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.summaryCard,
+    borderTopRightRadius: radii.summaryCard,
+    backgroundColor: emergencyTheme.colors.inset,
+  },
   button: { paddingHorizontal: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { EmergencyPositions } from "../emergencyPositions";
 
-const MIN_MAP_HEIGHT = 150;
+const MIN_MAP_HEIGHT = 180;
 
 interface EmergencyPositionCardProps {
   positions: EmergencyPositions | null;

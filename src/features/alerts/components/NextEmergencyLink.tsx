@@ -18,6 +18,7 @@ export function NextEmergencyLink({ alertId }: { alertId: string }): ReactNode {
     <RowGroup>
       <Row
         icon={ALERT_ICONS[nextAlert.type]}
+        iconColor="danger"
         title={t("alerts.emergency.otherAlerts", { count, title: getAlertTitle(nextAlert) })}
         onPress={() => navigation.navigate("Emergency", getEmergencyParams(nextAlert))}
       />
