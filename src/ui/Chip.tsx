@@ -1,5 +1,7 @@
 import { createStyleHook, radii, sizes, spacing } from "@/theme";
-import type { ReactNode } from "react";
+import { use, useEffect, useState, type ReactNode } from "react";
+import type { LayoutRectangle } from "react-native";
+import { CenterChipContext } from "./ChipRow";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -16,12 +18,18 @@ interface ChipProps {
 /** One option of a ChipRow. */
 export function Chip({ label, isSelected, onPress, leading, isDisabled }: ChipProps): ReactNode {
   const styles = useStyles();
+  const centerChip = use(CenterChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  useEffect(() => {
+    if (isSelected && layout) centerChip?.(layout);
+  }, [centerChip, isSelected, layout]);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {leading}
@@ -39,7 +47,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     maxWidth: MAX_CHIP_WIDTH,
-    paddingHorizontal: spacing.lg,
+    minWidth: sizes.floatingButton,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: sizes.outline,
     borderColor: colors.outline,

@@ -1,6 +1,9 @@
 import { spacing } from "@/theme";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { createContext, useRef, useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet, type LayoutRectangle } from "react-native";
+
+/** Scrolls the row so that the chip with this layout is centred. */
+export const CenterChipContext = createContext<((chipLayout: LayoutRectangle) => void) | null>(null);
 
 /** A horizontally scrolling group of chips. It extends through its parent's page margin to the screen edges. */
 export function ChipRow({
@@ -10,8 +13,14 @@ export function ChipRow({
   accessibilityLabel: string;
   children: ReactNode;
 }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const centerChip = ({ x, width }: LayoutRectangle): void =>
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x - (rowWidth - width) / 2), animated: false });
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
       horizontal
       role="radiogroup"
       aria-label={accessibilityLabel}
@@ -20,7 +29,7 @@ export function ChipRow({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <CenterChipContext value={centerChip}>{children}</CenterChipContext>
     </ScrollView>
   );
 }

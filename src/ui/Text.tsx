@@ -17,7 +17,7 @@ export function Text({ variant = "body", color = "text", isCentered, style, ...p
     <NativeText
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
       {...props}
-      style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
+      style={[typography[variant], { minWidth: 0, color: colors[color] }, isCentered && { textAlign: "center" }, style]}
     />
   );
 }
