@@ -1,17 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@hereabouts/contract";
-import {
-  createFixAtDistance,
-  createTestDevice,
-  createTestFence,
-  createTestUser,
-  registerPushToken,
-} from "../src/testing/fixtures";
+import { createFixAtDistance, createTestDevice, createTestFence, createTestUser } from "../src/testing/fixtures";
 import {
   dismissNotification,
-  fetchPushTokens,
   getDevicePushes,
   getNotification,
   postReport,
+  returnToForeground,
   waitForPushRegistration,
 } from "./support/alertActions";
 import { getButton, getText, openApp, openTab } from "./support/appActions";
@@ -19,6 +13,13 @@ import { checkScreen } from "./support/checkScreen";
 import { expect, test } from "./support/test";
 
 const BANNER_PATTERN = /^Alerts will only appear in the app/;
+
+async function waitForReachableCount(user, device, reachableMemberCount) {
+  await waitForPushRegistration(user);
+  await expect
+    .poll(() => user.client.fetchJson("GET", `/devices/${device.id}/safety-check`))
+    .toMatchObject({ reachableMemberCount });
+}
 
 test("acceptance check 5: low-battery alert", async ({ page, backend }) => {
   const owner = await createTestUser(backend);
@@ -80,13 +81,18 @@ test("the feed recovers from a failure and loads older pages on scrolling", asyn
       batteryPct: index % 2 ? 10 : 90,
     })),
   );
-  await page.route(`${backend.url}/alerts`, (route) => route.abort());
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await page.route(`${backend.url}/alerts`, (route) => failure.then(() => route.abort()));
   await openApp(page, owner);
   await openTab(page, "Alerts");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await checkScreen(page, "alerts-loading");
+  failRequests();
   await expect(getButton(page, "Retry")).toBeVisible();
   await checkScreen(page, "alerts-error");
   await page.unrouteAll();
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await returnToForeground(page);
 
   const rows = getButton(page, /low battery/);
   await expect(rows).toHaveCount(50);
@@ -106,12 +112,13 @@ test.describe("before the permission request", () => {
 
     const device = await createTestDevice(backend, owner);
     await expect(getText(page, "Hear an SOS at once")).toBeVisible();
+    await waitForReachableCount(owner, device, 0);
     await checkScreen(page, "push-prompt");
     await postReport(backend, device, { alarms: ["sos"] });
     await getButton(page, "Acknowledge").click();
     await getButton(page, "Close").click();
     await getButton(page.getByRole("dialog"), "Allow notifications").click();
-    await waitForPushRegistration(owner);
+    await waitForReachableCount(owner, device, 1);
   });
 });
 
@@ -120,12 +127,12 @@ test.describe("with denied permission", () => {
 
   test("the banner names each cause and offers its remedy", async ({ page, backend }) => {
     const owner = await createTestUser(backend);
-    await registerPushToken(owner);
+    const device = await createTestDevice(backend, owner);
     await openApp(page, owner);
     await openTab(page, "Alerts");
     await expect(getText(page, BANNER_PATTERN)).toContainText("switched off in your phone's settings");
     await checkScreen(page, "alerts-denied");
-    await expect.poll(() => fetchPushTokens(owner)).toEqual([]);
+    await waitForReachableCount(owner, device, 0);
 
     await page.route("**/me/push-token", (route) => route.abort());
     await getButton(page, "Open Settings").click();
@@ -133,6 +140,14 @@ test.describe("with denied permission", () => {
     await page.unrouteAll();
     await getButton(page, "Try again").click();
     await expect(getText(page, BANNER_PATTERN)).toBeHidden();
-    await waitForPushRegistration(owner);
+    await waitForReachableCount(owner, device, 1);
+
+    await page.route("**/me", async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), isPushAvailable: false } });
+    });
+    await returnToForeground(page);
+    await expect(getText(page, BANNER_PATTERN)).toContainText("Your provider has not set up notifications");
+    await page.unrouteAll({ behavior: "wait" });
   });
 });

@@ -13,6 +13,7 @@ import {
   getDevicePushes,
   getNotification,
   postReport,
+  returnToForeground,
   waitForPushRegistration,
 } from "./support/alertActions";
 import { getButton, getText, openApp, openTab, setAirplaneMode } from "./support/appActions";
@@ -42,11 +43,11 @@ test("acceptance check 6: SOS without voice plan", async ({ page, backend }) => 
   try {
     await watch.connect();
     watch.sendSos(HOME_POSITION);
+    await dismissNotification(page);
     await expect(getHeading(page, "SOS")).toBeVisible();
     await expect(getText(page, "Rosa")).toBeVisible();
     await expect(getText(page, /^37\.76650, -122\.44850/)).toBeVisible();
     await expect(getButton(page, "Voice plan needed")).toBeDisabled();
-    await dismissNotification(page);
     await checkScreen(page, "sos-without-voice-plan");
 
     await getButton(page, "Close").click();
@@ -84,14 +85,15 @@ test("field case 8: an SOS without a fix shows the position's age, and every mem
   await expect(getText(secondPage, "Newer position just now")).toBeVisible();
   await expect(getButton(secondPage, "Locate now")).toBeVisible();
   await getButton(secondPage, "Acknowledge").click();
+  await getNotification(page, "Someone is responding").click();
   await expect(getText(secondPage, "You are responding")).toBeVisible();
   await expect(getButton(secondPage, "Locate now")).toBeHidden();
-  await getNotification(page, "Someone is responding").click();
   await expect(getText(page, `${viewer.email} is responding`)).toBeVisible();
   await checkScreen(page, "sos-acknowledged");
 
   await owner.client.fetchJson("DELETE", `/devices/${device.id}/members/${viewer.id}`);
   await expect(getText(secondPage, "This alert is no longer available")).toBeVisible();
+  await checkScreen(secondPage, "sos-unavailable");
 });
 
 test("field case 12: a tapped push opens the SOS view once, and Call works without the alert", async ({
@@ -179,7 +181,7 @@ test.describe("without pushes", () => {
     await postReport(backend, device, { fix: createFixAtDistance(0) });
     await expect(getHeading(page, "SOS")).toBeHidden();
 
-    await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await returnToForeground(page);
     await expect(getHeading(page, "SOS")).toBeVisible();
     await expect(getText(page, "Newer position just now")).toBeVisible();
     expect(sockets).toHaveLength(2);

@@ -36,3 +36,8 @@ export function getNotification(page: Page, text: string): Locator {
 export async function dismissNotification(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Dismiss notification" }).last().click();
 }
+
+/** Emits the AppState change to "active". */
+export async function returnToForeground(page: Page): Promise<void> {
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+}

@@ -70,14 +70,16 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
             ) : (
               !alert && !isOffline && <ErrorNotice error={error} onRetry={refetch} />
             )}
-            <OfflineBanner />
-            <NextEmergencyLink alertId={params.alertId} />
           </ThemeContext>
           <View style={styles.summary}>
             <Text variant={name.length > MAX_HEADLINE_LENGTH ? "figure" : "headline"}>{name}</Text>
             {alert && <EmergencyTimes alert={alert} />}
           </View>
-          {alert?.ackAt && <ResponderCard alert={alert} ackAt={alert.ackAt} />}
+          <ThemeContext value={appTheme}>
+            {alert?.ackAt && <ResponderCard alert={alert} ackAt={alert.ackAt} />}
+            <NextEmergencyLink alertId={params.alertId} />
+            <OfflineBanner />
+          </ThemeContext>
           <EmergencyPositionCard positions={positions}>
             <ThemeContext value={appTheme}>{positions && <EmergencyMap {...positions} />}</ThemeContext>
           </EmergencyPositionCard>

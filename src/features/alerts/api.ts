@@ -13,10 +13,10 @@ export function acknowledgeAlert(alertId: string): Promise<AlertEvent> {
   return sendRequest("POST", `/alerts/${alertId}/ack`, { data: {} });
 }
 
-export function savePushToken(pushToken: PushToken): Promise<void> {
-  return sendRequest("PUT", "/me/push-token", { data: pushToken });
+export function savePushToken(pushToken: PushToken, signal: AbortSignal): Promise<void> {
+  return sendRequest("PUT", "/me/push-token", { data: pushToken, signal });
 }
 
-export function deletePushToken(): Promise<void> {
-  return sendRequest("DELETE", "/me/push-token");
+export function reportMissingPermission(signal: AbortSignal): Promise<void> {
+  return sendRequest("DELETE", "/me/push-permission", { signal });
 }

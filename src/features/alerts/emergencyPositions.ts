@@ -10,7 +10,7 @@ export interface EmergencyPositions {
   first: TimedPosition | null;
 }
 
-function getAlertPosition({ lat, lng, accuracyM, positionTs }: AlertEvent): TimedPosition | null {
+export function getAlertPosition({ lat, lng, accuracyM, positionTs }: AlertEvent): TimedPosition | null {
   if (lat === null || lng === null || accuracyM === null || positionTs === null) return null;
   return { lat, lng, accuracyM, ts: positionTs };
 }

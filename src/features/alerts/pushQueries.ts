@@ -2,7 +2,7 @@ import { usePlatformServices } from "@/services/PlatformServices";
 import type { PushPermission } from "@/services/pushService";
 import { SECOND_MS } from "@hereabouts/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { deletePushToken, savePushToken } from "./api";
+import { reportMissingPermission, savePushToken } from "./api";
 
 const REGISTRATION_RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -12,18 +12,21 @@ export function usePermissionQuery(): UseQueryResult<PushPermission> {
 }
 
 /**
- * Gives the session a push token exactly while the permission is granted, so that the server counts only the phones
- * that can show a push. The data is whether the session has a token.
+ * Registers the session's push token, also without the permission, so that a grant in the system settings takes effect
+ * before the app is opened again.
  */
-export function useRegistrationQuery(): UseQueryResult<boolean> {
+export function useRegistrationQuery(): UseQueryResult<null> {
   const { pushService } = usePlatformServices();
   const permission = usePermissionQuery().data;
-  const isGranted = permission === "granted";
   return useQuery({
     queryKey: ["pushRegistration", permission],
-    queryFn: async () => {
-      await (isGranted ? savePushToken(await pushService.register()) : deletePushToken());
-      return isGranted;
+    queryFn: async ({ signal }) => {
+      try {
+        await savePushToken(await pushService.register(), signal);
+      } finally {
+        if (permission !== "granted") await reportMissingPermission(signal);
+      }
+      return null;
     },
     enabled: permission !== undefined,
     staleTime: Infinity,

@@ -27,7 +27,8 @@ export function AlertRow({ alert }: { alert: AlertEvent }): ReactNode {
   return (
     <Row
       title={getAlertTitle(alert)}
-      description={[formatTime(alert.ts), ...getAlertDetails(alert, userId, todayStartMs)].join(" · ")}
+      value={formatTime(alert.ts)}
+      description={getAlertDetails(alert, userId, todayStartMs).join("\n")}
       leading={
         <View style={[styles.iconFrame, { backgroundColor: colors[background] }]}>
           <Icon name={ALERT_ICONS[alert.type]} color={foreground} />

@@ -22,7 +22,7 @@ export function PinnedAlertCard({ alert }: { alert: AlertEvent }): ReactNode {
           </Text>
           <Icon name="chevron-forward" size="small" />
         </View>
-        <Text variant="figure">{alert.deviceName}</Text>
+        <Text variant="heading">{alert.deviceName}</Text>
         <EmergencyTimes alert={alert} />
       </Card>
     </ThemeContext>

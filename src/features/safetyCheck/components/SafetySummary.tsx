@@ -31,6 +31,6 @@ export function SafetySummary({ results }: { results: SafetyResult[] }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.lg },
+  summary: { justifyContent: "center", gap: spacing.lg },
   verdict: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_VERDICT_WIDTH, gap: spacing.xs },
 });
