@@ -38,7 +38,7 @@ export function DatePicker({
         paddingInline: spacing.md,
         border: 0,
         borderRadius: radii.input,
-        fontFamily: "system-ui, sans-serif",
+        fontFamily: "-apple-system, Segoe UI, Roboto, sans-serif",
         fontSize: typography.body.fontSize,
         colorScheme: scheme,
         color: invalidText === null ? colors.text : colors.danger,

@@ -1,5 +1,7 @@
 import { resolveApiUrl } from "@/api/httpClient";
 import { queryKeys } from "@/api/queryClient";
+import { formatDay } from "@/i18n/format";
+import { useTodayStartMs } from "@/i18n/timeHooks";
 import { getServerNowMs } from "@/stores/clockStore";
 import { useIsOffline } from "@/stores/connectionStore";
 import { MINUTE_MS, type ExportCreation, type Timeline } from "@hereabouts/contract";
@@ -7,9 +9,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { useCallback, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { createExport, fetchTimeline, fetchTrack } from "./api";
-import { resolveRange, type HistoryRange } from "./ranges";
+import { isAtMostOneDay, resolveRange, type HistoryRange } from "./ranges";
 import { createReplay, type Replay } from "./replay";
 import type { Period, Track } from "./track";
 import { readSavedPeriod } from "./trackStorage";
@@ -80,4 +83,13 @@ export function useExport(
 /** Returns the replay time rounded down to minutes, so that its text is not formatted for every frame. */
 export function useReplayMinuteMs({ store }: Replay): number {
   return useStore(store, ({ timeMs }) => Math.floor(timeMs / MINUTE_MS) * MINUTE_MS);
+}
+
+/** Example results: "Last 24 h", "Tue 5 Jan", "Tue 5 Jan – Today". */
+export function useRangeLabel(range: HistoryRange): string {
+  const { t } = useTranslation();
+  const todayStartMs = useTodayStartMs();
+  if (typeof range === "string") return t(`history.ranges.${range}`);
+  const start = formatDay(range.firstDay, todayStartMs);
+  return isAtMostOneDay(range) ? start : t("history.period", { start, end: formatDay(range.lastDay, todayStartMs) });
 }

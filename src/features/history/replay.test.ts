@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { HOME_POSITION } from "../../../dev/src/testing/fixtures";
 import { generateHomeTrack } from "../../../dev/src/testing/historyData";
 import { createReplay } from "./replay";
-import { splitIntoRouteLines } from "./routeLines";
+import { removeJitter, splitIntoRouteLines } from "./routeLines";
 import { sampleTrack } from "./track";
 
 beforeEach(() => void vi.useFakeTimers());
@@ -13,10 +13,13 @@ function createPoint(tsMs, distanceM, isAfterGap = false) {
   return { ...getDestination(HOME_POSITION, distanceM, 90), tsMs, accuracyM: 10, speedKmh: null, isAfterGap };
 }
 
-test("noisy days at home have one movement per excursion", () => {
+test("noisy days at home have one movement per excursion, and only those are drawn in full", () => {
   const options = { startMs: 0, dayCount: 3, excursionCount: 9, excursionMs: 2 * MINUTE_MS, seed: 1 };
   const { fixes, excursions } = generateHomeTrack(options);
   const { movements } = createReplay(fixes);
+  const drawnFixes = removeJitter(fixes, movements);
+  expect(drawnFixes.length).toBeLessThan(fixes.length / 100);
+  expect(drawnFixes).toEqual(expect.arrayContaining(fixes.filter((fix) => getDistanceM(HOME_POSITION, fix) > 150)));
   expect(movements).toHaveLength(excursions.length);
   movements.forEach(({ fromMs }, index) => expect(Math.abs(fromMs - excursions[index].fromMs)).toBeLessThan(MINUTE_MS));
 });

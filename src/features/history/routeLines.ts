@@ -1,5 +1,5 @@
 import { getDistanceM } from "@hereabouts/contract";
-import type { Track } from "./track";
+import type { Period, Track } from "./track";
 
 export interface RouteLine {
   positions: Track;
@@ -21,4 +21,15 @@ export function splitIntoRouteLines(track: Track): RouteLine[] {
     else lines.push({ positions: [previous, point], isDashed });
   });
   return lines;
+}
+
+/** Returns the ends of `positions` and of each leg that overlaps a movement. The other points are jitter at a stop. */
+export function removeJitter(positions: Track, movements: Period[]): Track {
+  let movementIndex = 0;
+  return positions.filter((_point, index) => {
+    const [previous, next] = [positions[index - 1], positions[index + 1]];
+    if (!previous || !next) return true;
+    while ((movements[movementIndex]?.toMs ?? Infinity) <= previous.tsMs) movementIndex++;
+    return (movements[movementIndex]?.fromMs ?? Infinity) < next.tsMs;
+  });
 }

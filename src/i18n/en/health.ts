@@ -11,8 +11,8 @@ export const health = {
   offline: { title: "Health data needs a connection", message: "It will load as soon as you are back online." },
   steps: {
     title: "Steps",
-    unit_one: "step",
-    unit_other: "steps",
+    unit_one: "step · {{day}}",
+    unit_other: "steps · {{day}}",
     value_one: "{{value}} step",
     value_other: "{{value}} steps",
     average: "Daily average",

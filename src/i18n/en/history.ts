@@ -5,7 +5,7 @@ export const history = {
   period: "{{start}} – {{end}}",
   empty: {
     title: "No movement recorded",
-    message: "The tracker sent no position in this period. Try another one.",
+    message: "The tracker sent no position in this period. Choose other dates to see earlier routes.",
     noDevices: "Once you add a device, its routes from the last 90 days appear here.",
   },
   saved: {

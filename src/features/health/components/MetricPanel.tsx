@@ -1,12 +1,12 @@
 import { formatDay, formatNumber } from "@/i18n/format";
 import { useAgeText, useTodayStartMs } from "@/i18n/timeHooks";
-import { spacing } from "@/theme";
+import { createStyleHook, sizes, spacing } from "@/theme";
 import { Figure, Icon, Inline, Text } from "@/ui";
 import type { HealthDay, HealthReading, HealthSummary } from "@hereabouts/contract";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { METRICS } from "../metrics";
 import { DailyChart } from "./DailyChart";
 import { HeartRateLine } from "./HeartRateLine";
@@ -18,6 +18,7 @@ const PLOTS = { steps: StepBars, heartRate: HeartRateLine };
 /** The chart under the value of the selected day, or under the period's average without a selection. */
 function MetricChart({ kind, days }: { kind: HealthReading["kind"]; days: HealthDay[] }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const todayStartMs = useTodayStartMs();
   const [selectedDate, setSelectedDate] = useState<string>();
   const { formatAverage, getAxisValues } = METRICS[kind];
@@ -29,7 +30,7 @@ function MetricChart({ kind, days }: { kind: HealthReading["kind"]; days: Health
   const label = selectedDay ? formatDay(parseISO(selectedDay.date), todayStartMs) : t(`health.${kind}.average`);
   const valueText = selectedDay ? (formatAverage([selectedDay]) ?? t("health.noData")) : averageText;
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, styles.chart]}>
       <Inline style={styles.line}>
         <Text variant="label" color="secondaryText">
           {label}
@@ -52,6 +53,8 @@ function MetricChart({ kind, days }: { kind: HealthReading["kind"]; days: Health
 /** The content of one metric's card: its latest value with its age, and its daily chart. */
 export function MetricPanel({ kind, summary }: { kind: HealthReading["kind"]; summary: HealthSummary }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const todayStartMs = useTodayStartMs();
   const reading = summary.latestReadings.find((candidate) => candidate.kind === kind);
   const age = useAgeText(reading?.ts);
   return (
@@ -72,7 +75,7 @@ export function MetricPanel({ kind, summary }: { kind: HealthReading["kind"]; su
           <Figure
             variant="headline"
             value={formatNumber(reading.value)}
-            unit={t(`health.${kind}.unit`, { count: reading.value })}
+            unit={t(`health.${kind}.unit`, { count: reading.value, day: formatDay(reading.ts, todayStartMs) })}
           />
         )}
       </View>
@@ -81,8 +84,9 @@ export function MetricPanel({ kind, summary }: { kind: HealthReading["kind"]; su
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   section: { gap: spacing.sm },
+  chart: { paddingTop: spacing.md, borderTopWidth: sizes.outline, borderColor: colors.outline },
   line: { justifyContent: "space-between" },
   title: { flexGrow: 1 },
-});
+}));

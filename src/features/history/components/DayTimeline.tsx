@@ -53,7 +53,8 @@ function SegmentRow({ segment, title, isActive, replay }: SegmentRowProps): Reac
           <Icon name={ICONS[segment.kind]} color={isActive ? "onInk" : "secondaryText"} />
         </View>
       }
-      onPress={() => replay.seekTo(fromMs, { fromMs, toMs })}
+      // A gap begins after the fix at fromMs.
+      onPress={() => replay.seekTo(segment.kind === "gap" ? fromMs + 1 : fromMs, { fromMs, toMs })}
     />
   );
 }

@@ -1,68 +1,72 @@
 import { createStyleHook, sizes, spacing } from "@/theme";
-import { EmptyState, ErrorNotice, Notice, Screen, Skeleton, useScreenContentStyle } from "@/ui";
+import { ErrorNotice, IconButton, Screen, Sheet, useScreenContentStyle } from "@/ui";
 import type { Device } from "@hereabouts/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useReplay, useTrack } from "../hooks";
-import { isAtMostOneDay, type HistoryRange } from "../ranges";
-import { DayLink } from "./DayLink";
-import { DayTimeline } from "./DayTimeline";
+import type { HistoryRange } from "../ranges";
+import { CustomRangeForm } from "./CustomRangeForm";
 import { ExportButton } from "./ExportButton";
-import { RangeSelector } from "./RangeSelector";
+import { HistoryDetails } from "./HistoryDetails";
+import { RangeChips } from "./RangeChips";
 import { ReplayCard } from "./ReplayCard";
 import { RouteMap } from "./RouteMap";
-
-const SKELETON_HEIGHTS = [208, 128];
 
 export function DeviceHistory({ device, selector }: { device: Device; selector?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const contentStyle = useScreenContentStyle();
   const [range, setRange] = useState<HistoryRange>("last24Hours");
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { track, isSaved, error, refetch } = useTrack(device.id, range);
   const replay = useReplay(track);
-
-  function renderDetails(): ReactNode {
-    if (!track) return <Skeleton heights={SKELETON_HEIGHTS} />;
-    if (isSaved && replay) return <Notice message={t("history.saved.partial")} />;
-    if (isSaved) {
-      return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t("history.saved.emptyTitle")}
-          message={t("history.saved.emptyMessage")}
-        />
-      );
-    }
-    if (!replay) {
-      return (
-        <EmptyState icon="footsteps-outline" title={t("history.empty.title")} message={t("history.empty.message")} />
-      );
-    }
-    if (!isAtMostOneDay(range)) return <DayLink replay={replay} onSelect={setRange} />;
-    return <DayTimeline deviceId={device.id} range={range} replay={replay} />;
-  }
+  const openDateSheet = (): void => setIsDateSheetOpen(true);
+  const selectRange = (selectedRange: HistoryRange): void => {
+    setRange(selectedRange);
+    setIsDateSheetOpen(false);
+  };
 
   return (
     <Screen
       title={t("history.title")}
       overline={device.name}
       isScrollable={false}
-      actions={<ExportButton key={device.id} deviceId={device.id} range={range} isDisabled={!replay} />}
+      actions={
+        <>
+          <IconButton
+            icon="calendar-outline"
+            accessibilityLabel={t("history.customRange.title")}
+            onPress={openDateSheet}
+          />
+          <ExportButton key={device.id} deviceId={device.id} range={range} isDisabled={!replay} />
+        </>
+      }
     >
       {selector}
-      <View style={styles.map}>
-        <RouteMap key={device.id} device={device} replay={replay} />
-      </View>
+      {(device.lastFix ?? replay) && (
+        <View style={styles.map}>
+          <RouteMap key={device.id} device={device} replay={replay} />
+        </View>
+      )}
       <View style={styles.panel}>
         <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
-          <RangeSelector range={range} onChange={setRange} />
+          <RangeChips range={range} onChange={selectRange} onCustomPress={openDateSheet} />
           <ErrorNotice error={error} onRetry={refetch} />
           {replay && <ReplayCard replay={replay} />}
-          {renderDetails()}
+          <HistoryDetails
+            deviceId={device.id}
+            range={range}
+            replay={replay}
+            isLoading={!track}
+            isSaved={isSaved}
+            onRangeChange={selectRange}
+          />
         </ScrollView>
       </View>
+      <Sheet isOpen={isDateSheetOpen} title={t("history.customRange.title")} onClose={() => setIsDateSheetOpen(false)}>
+        <CustomRangeForm initialRange={range} onSubmit={selectRange} />
+      </Sheet>
     </Screen>
   );
 }

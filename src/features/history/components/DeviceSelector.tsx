@@ -1,25 +1,38 @@
-import { useDeviceIds, useDeviceStore } from "@/stores/deviceStore";
+import { DeviceAvatar } from "@/features/devices/components/DeviceAvatar";
+import { useDevice, useDeviceIds } from "@/stores/deviceStore";
 import { spacing } from "@/theme";
 import { Chip, ChipRow } from "@/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
 interface DeviceSelectorProps {
   selectedId: string;
   onSelect: (deviceId: string) => void;
 }
 
-export function DeviceSelector({ selectedId, onSelect }: DeviceSelectorProps): ReactNode {
+function DeviceOption({ deviceId, selectedId, onSelect }: DeviceSelectorProps & { deviceId: string }): ReactNode {
+  const device = useDevice(deviceId);
+  if (!device) return null;
+  return (
+    <Chip
+      label={device.name}
+      leading={<DeviceAvatar device={device} size="small" />}
+      isSelected={deviceId === selectedId}
+      onPress={() => onSelect(deviceId)}
+    />
+  );
+}
+
+export function DeviceSelector(props: DeviceSelectorProps): ReactNode {
   const { t } = useTranslation();
   const deviceIds = useDeviceIds();
-  const names = useDeviceStore(useShallow((state) => Object.values(state.devicesById).map(({ name }) => name)));
+  if (deviceIds.length < 2) return null;
   return (
     <View style={styles.selector}>
       <ChipRow accessibilityLabel={t("history.device")}>
-        {deviceIds.map((id, index) => (
-          <Chip key={id} label={names[index] ?? ""} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+        {deviceIds.map((id) => (
+          <DeviceOption key={id} deviceId={id} {...props} />
         ))}
       </ChipRow>
     </View>

@@ -3,7 +3,7 @@ import { ErrorNotice, IconButton, Row, RowGroup, Sheet, Text } from "@/ui";
 import type { ExportCreation } from "@hereabouts/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useExport } from "../hooks";
+import { useExport, useRangeLabel } from "../hooks";
 import type { HistoryRange } from "../ranges";
 
 const FORMAT_OPTIONS = [
@@ -20,6 +20,7 @@ interface ExportButtonProps {
 export function ExportButton({ deviceId, range, isDisabled }: ExportButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const rangeLabel = useRangeLabel(range);
   const [isOpen, setIsOpen] = useState(false);
   const { mutate, reset, error, variables, isPending } = useExport(deviceId, range);
   const closeSheet = (): void => {
@@ -38,7 +39,7 @@ export function ExportButton({ deviceId, range, isDisabled }: ExportButtonProps)
       <Sheet isOpen={isOpen} title={t("history.export.title")} onClose={closeSheet}>
         <Text color="secondaryText">{t("history.export.message")}</Text>
         <ErrorNotice error={error} onRetry={() => variables && startExport(variables)} />
-        <RowGroup>
+        <RowGroup label={rangeLabel}>
           {FORMAT_OPTIONS.map(({ format, icon }) => (
             <Row
               key={format}

@@ -3,28 +3,17 @@ import { useDeviceFences } from "@/features/fences/hooks";
 import { getMapBounds } from "@/lib/mapBounds";
 import type { MapHandle } from "@/services/mapComponents";
 import { usePlatformServices } from "@/services/PlatformServices";
-import { useTheme } from "@/theme";
 import { PositionMarker } from "@/ui/PositionMarker";
 import type { Device } from "@hereabouts/contract";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import type { Replay } from "../replay";
-import { splitIntoRouteLines } from "../routeLines";
-import { sampleTrack, sliceTrack, type Period, type Track } from "../track";
+import { sampleTrack, sliceTrack, type Period } from "../track";
+import { RouteLines } from "./RouteLines";
 
 const ROUTE_MARGIN_M = 100;
 const DEVICE_MARGIN_M = 400;
-const LINE_WIDTH = 4;
-const DASHED_LINE_WIDTH = 3;
-
-function RouteLines({ track }: { track: Track }): ReactNode {
-  const { MapPolyline } = usePlatformServices().map;
-  const { colors } = useTheme();
-  return splitIntoRouteLines(track).map((line, index) => (
-    <MapPolyline key={index} {...line} color={colors.accent} width={line.isDashed ? DASHED_LINE_WIDTH : LINE_WIDTH} />
-  ));
-}
 
 function ReplayMarker({ replay }: { replay: Replay }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +22,7 @@ function ReplayMarker({ replay }: { replay: Replay }): ReactNode {
   return (
     <PositionMarker
       position={position}
-      color={gapMs > 0 ? "track" : "summaryCard"}
+      color={gapMs > 0 ? "track" : "ink"}
       accessibilityLabel={t("history.replay.marker")}
     />
   );
@@ -68,7 +57,7 @@ export function RouteMap({ device, replay }: { device: Device; replay: Replay | 
       {fences?.map((fence) => (
         <FenceOutline key={fence.id} fence={fence} />
       ))}
-      {replay && <RouteLines track={replay.track} />}
+      {replay && <RouteLines replay={replay} />}
       {replay && <ReplayMarker replay={replay} />}
     </MapView>
   );
