@@ -53,7 +53,7 @@ test("acceptance check 7: frequency change times out", async ({ page, backend, o
   await expect(getText(page, "Stale")).toBeVisible();
   await expect(getText(page, "Pending")).toBeVisible();
   await backend.advanceClock(2 * MINUTE_MS);
-  await expect(getText(page, /^Failed: the tracker did not confirm the change to 30 s/)).toBeVisible();
+  await expect(getText(page, /^Failed: the tracker did not confirm the 30 s setting/)).toBeVisible();
   await expect(getText(page, /The tracker did not send its position/)).toBeVisible();
   await expect(getButton(page, /^Update frequency/)).toContainText("1 min");
   await checkScreen(page, "details-failed");

@@ -105,7 +105,7 @@ export const devices = {
   frequency: {
     title: "Update frequency",
     message: "How often the tracker sends its position. More updates use more battery.",
-    change: "the change to {{interval}}",
+    change: "the {{interval}} setting",
     hints: {
       "10s": "For a search. Drains the battery fast.",
       "30s": "For following an outing",
