@@ -9,6 +9,7 @@ module.exports = {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/dev/nativeModuleMocks.cjs"],
     // These packages publish untranspiled source or ES modules only.
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       "/node_modules/(?!@?(react-native|react-navigation|expo|jest-expo|standard-navigation|d3-|internmap))",
       "/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",

@@ -5,3 +5,21 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// The native modules below have no published mock.
+const { NativeModules, UIManager } = require("react-native");
+UIManager.hasViewManagerConfig = () => true;
+for (const name of [
+  "RNMapsAirModule",
+  "RNCDatePicker",
+  "RNCTimePicker",
+  "RNCMaterialDatePicker",
+  "RNCMaterialTimePicker",
+]) {
+  NativeModules[name] = {};
+}
+Object.assign(globalThis.expo.modules, {
+  ExpoContactsNext: { Contact: class {} },
+  ExpoNotificationChannelManager: { getNotificationChannelAsync: jest.fn(), setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelGroupManager: {},
+});

@@ -5,7 +5,11 @@ import { AxiosError, create, type AxiosRequestConfig, type Method } from "axios"
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
-const httpClient = create({ timeout: REQUEST_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+const httpClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  responseType: "json",
+  transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+});
 const errorListeners = new Set<(error: RequestError) => void>();
 
 export function setApiUrl(apiUrl: string): void {
