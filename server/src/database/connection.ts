@@ -2,6 +2,7 @@ import { SECOND_MS } from "@hereabouts/contract";
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
+import { StallDetector } from "./StallDetector";
 import type { Tables } from "./tables";
 
 /** The connection pool or an open transaction. */
@@ -11,9 +12,15 @@ const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /**
  * JIT compilation of a plan that has a node for every partition takes seconds.
- * The timeout releases the device locks of a server that has stopped responding, which would otherwise block alarms.
+ * The timeouts release the device locks of a server that has stopped responding, which would otherwise block alarms.
+ * Only the TCP timeouts apply if its host fails in the middle of a statement.
  */
-const SESSION_SETTINGS = "SET jit = off; SET idle_in_transaction_session_timeout = '30s'";
+const SESSION_SETTINGS = `
+  SET jit = off;
+  SET idle_in_transaction_session_timeout = '30s';
+  SET tcp_keepalives_idle = '10s';
+  SET tcp_keepalives_interval = '5s';
+  SET tcp_user_timeout = '30s'`;
 
 /** Returns one line that names the address and the cause of a failed connection, without the password. */
 export function describeConnectionError(databaseUrl: string, error: unknown): string {
@@ -25,18 +32,23 @@ export function describeConnectionError(databaseUrl: string, error: unknown): st
 }
 
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<{ pool: pg.Pool; db: Database }> {
+  const stallDetector = new StallDetector(databaseUrl, logger);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it; its types omit that.
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    onConnect: async (client) => {
+      await stallDetector.monitorClient(client as pg.Client);
+      await client.query(SESSION_SETTINGS);
+    },
   });
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, "Database connection failed");
   pool.on("error", logConnectionError);
   // The pool listens to idle clients only; an unhandled error event on a checked-out client would end the process.
   pool.on("connect", (client) => client.on("error", logConnectionError));
+  void stallDetector.runCheckLoop(pool);
   try {
     await pool.query("SELECT 1");
   } catch (error) {
