@@ -1,9 +1,12 @@
-import { systemClock } from "@hereabouts/contract";
+import { SECOND_MS, systemClock } from "@hereabouts/contract";
 import { readConfig } from "./config";
 import { createServer } from "./createServer";
 import { createLogger } from "./logger";
 import { createSmtpTransport } from "./mail/mailTransport";
 import { RelayPushSender } from "./push/RelayPushSender";
+
+/** Bounds the wait for slow clients, mail and the purge. Interrupted work stays in the database and is repeated. */
+const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 async function runServer(): Promise<void> {
   const config = readConfig(process.env);
@@ -27,6 +30,10 @@ async function runServer(): Promise<void> {
   if (!pushSender) logger.warn("PUSH_RELAY_URL is not set: alerts appear in the app only");
   const signal = await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   logger.info({ signal }, "Shutting down");
+  setTimeout(() => {
+    logger.warn(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms; exiting`);
+    process.exit(0);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
 }
 
