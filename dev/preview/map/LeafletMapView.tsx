@@ -43,7 +43,13 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
     const options = { zoomControl: false, zoomAnimation: false, trackResize: false, zoomSnap: 0.5, maxZoom: 19 };
-    const map = new LeafletMap(container, { ...options, keyboard: false, center: [0, 0], zoom: 0 });
+    const map = new LeafletMap(container, {
+      ...options,
+      keyboard: false,
+      fadeAnimation: false,
+      center: [0, 0],
+      zoom: 0,
+    });
     map.attributionControl.setPrefix(false).setPosition("bottomleft");
     map.on("click", (event) => handleClick(event));
     map.on("dragstart dblclick", () => handleGesture());

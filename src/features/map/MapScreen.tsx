@@ -1,3 +1,4 @@
+import { getAlertPosition } from "@/features/alerts/emergencyPositions";
 import type { TabParamList } from "@/lib/navigation";
 import type { MapHandle } from "@/services/mapComponents";
 import { usePlatformServices } from "@/services/PlatformServices";
@@ -17,7 +18,6 @@ import { OwnPositionButton } from "./components/OwnPositionButton";
 import { SelectedAlertCard } from "./components/SelectedAlertCard";
 import { SelectedDeviceCard } from "./components/SelectedDeviceCard";
 import { MARKER_LAYERS } from "./markerLayers";
-import { getAlertPosition } from "./measuredPosition";
 import { getLastFixes, getOverviewBounds, useCameraFollowing } from "./useCameraFollowing";
 import { useMapSelection } from "./useMapSelection";
 import { useOwnPosition } from "./useOwnPosition";

@@ -1,7 +1,7 @@
 import { getMapBounds } from "@/lib/mapBounds";
 import type { MapHandle } from "@/services/mapComponents";
 import { usePlatformServices } from "@/services/PlatformServices";
-import { spacing, useTheme } from "@/theme";
+import { spacing, summaryTheme, ThemeContext, useTheme } from "@/theme";
 import { Badge } from "@/ui";
 import { PositionMarker } from "@/ui/PositionMarker";
 import type { Coordinates, Device } from "@hereabouts/contract";
@@ -63,7 +63,9 @@ export function FenceEditorMap({ device, center, radiusM, onCenterChange }: Fenc
         )}
       </MapView>
       <View style={styles.hint}>
-        <Badge label={t(isPlaced ? "fences.editor.moveHint" : "fences.editor.placeHint")} />
+        <ThemeContext value={summaryTheme}>
+          <Badge label={t(isPlaced ? "fences.editor.moveHint" : "fences.editor.placeHint")} />
+        </ThemeContext>
       </View>
     </View>
   );

@@ -34,7 +34,6 @@ export function ActionTile({
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: "21%",
     alignItems: "center",
     gap: spacing.xs,
     minHeight: sizes.largeButton,
@@ -45,5 +44,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   inkTile: { backgroundColor: colors.ink },
-  label: { marginVertical: "auto", maxWidth: "100%" },
+  label: { marginVertical: "auto", minWidth: sizes.input },
 }));

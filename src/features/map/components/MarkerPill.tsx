@@ -29,7 +29,7 @@ export function MarkerPill({ device, age, isOutdated, onPhotoDisplay }: MarkerPi
             {device.name}
           </Text>
           <View style={styles.facts}>
-            <BatteryIcon device={device} size="small" />
+            {device.batteryPct !== null && <BatteryIcon device={device} size="small" />}
             <Text
               {...FIXED_TEXT_PROPS}
               variant="badge"

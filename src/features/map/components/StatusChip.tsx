@@ -44,7 +44,10 @@ export function StatusChip({ status, selectedDeviceId, onSelect }: StatusChipPro
   const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <Touchable onPress={selectNextDevice} style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <Touchable
+      onPress={selectNextDevice}
+      style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[foreground] }]}
+    >
       <Icon name={icon} size="small" color={foreground} />
       <Text variant="label" color={foreground}>
         {t(`devices.status.${status}`)}
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
+    borderWidth: sizes.outline,
     boxShadow: floatingShadow,
   },
   subject: { flexShrink: 1, maxWidth: 3 * sizes.touchTarget },

@@ -3,7 +3,7 @@ import { useAnimatedPosition } from "@/services/useAnimatedPosition";
 import type { Coordinates } from "@hereabouts/contract";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { Marker, type MarkerDragEvent } from "react-native-maps";
+import { Marker, type MarkerDragStartEndEvent } from "react-native-maps";
 import { convertFromLatLng, convertToLatLng } from "./coordinates";
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
@@ -27,7 +27,8 @@ export function GoogleMarker(props: MapMarkerProps): ReactNode {
   const isRedrawing = useIsRedrawing(`${contentKey}/${zIndex}`);
   // The native marker follows the finger. A coordinate update during the drag would move it back by one event.
   const [dragOrigin, setDragOrigin] = useState<Coordinates | null>(null);
-  const reportDrag = ({ nativeEvent }: MarkerDragEvent): void => onDrag?.(convertFromLatLng(nativeEvent.coordinate));
+  const reportDrag = ({ nativeEvent }: MarkerDragStartEndEvent): void =>
+    onDrag?.(convertFromLatLng(nativeEvent.coordinate));
   return (
     <Marker
       // Android reads zIndex only at creation.

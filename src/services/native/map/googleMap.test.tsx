@@ -7,13 +7,6 @@ import NativeMapView, { Circle, Marker, Polyline } from "react-native-maps";
 import { googleMapComponents } from ".";
 import { MAP_COLORS } from "../../mapColors";
 
-jest.mock("react-native-maps", () => {
-  const { NativeModules, UIManager } = jest.requireActual("react-native");
-  NativeModules.RNMapsAirModule = {};
-  UIManager.hasViewManagerConfig = () => true;
-  return jest.requireActual("react-native-maps");
-});
-
 const { MapView, MapMarker, MapCircle, MapPolyline } = googleMapComponents;
 const FIJI_BOUNDS = { south: -18, north: -16, west: 178, east: 182 };
 const ORIGIN = { lat: -17, lng: 179 };
