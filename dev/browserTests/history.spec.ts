@@ -164,3 +164,16 @@ test("a route across longitude 180 takes the short way, and belongs to the selec
   await expect(getText(page, "No movement recorded")).toBeVisible();
   await expect(getRouteLines(page)).toHaveCount(0);
 });
+
+test("an open History catches up when the app returns from the background", async ({ page, backend }) => {
+  const user = await createTestUser(backend);
+  const { imei } = await createTestDevice(backend, user);
+  await page.clock.install();
+  await openApp(page, user);
+  await openHistory(page);
+  await expect(getText(page, "No movement recorded")).toBeVisible();
+  await backend.gateway.postReports(createTrackReports(imei, backend.clock.getNow().getTime(), [HOME_POSITION]));
+  await page.clock.fastForward(HOUR_MS);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(getMarker(page)).toBeVisible();
+});

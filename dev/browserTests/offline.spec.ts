@@ -139,7 +139,7 @@ test("History shows the saved route while its request fails or the server is unr
   await expect(getText(page, OFFLINE_BANNER)).toBeHidden();
 });
 
-test("a live fix is saved without a request, and a response that arrives after revocation is not saved", async ({
+test("a live fix is saved without a request, and nothing is saved after revocation or sign-out", async ({
   page,
   backend,
 }) => {
@@ -164,6 +164,12 @@ test("a live fix is saved without a request, and a response that arrives after r
   await page.clock.fastForward(MINUTE_MS);
   await expect.poll(async () => (await readSavedTracks(page)).map((track) => track.livePoints.length)).toEqual([1]);
   expect(heldResponses).toHaveLength(1);
+
+  await backend.gateway.postReports([{ imei: ownDevice.imei, fix: createFixAtDistance(800) }]);
+  await viewer.client.fetchJson("POST", "/auth/logout");
+  await expect(getButton(page, "Sign in")).toBeVisible();
+  await page.clock.fastForward(MINUTE_MS);
+  expect(await readSavedTracks(page)).toEqual([]);
 });
 
 test("the whole cache of 50 devices at 10 s is under 4 MB", async ({ page, backend }) => {

@@ -1,12 +1,11 @@
 import { resolveApiUrl } from "@/api/httpClient";
-import { queryKeys } from "@/api/queryClient";
 import { formatDay } from "@/i18n/format";
 import { useTodayStartMs } from "@/i18n/timeHooks";
 import { getServerNowMs } from "@/stores/clockStore";
 import { useIsOffline } from "@/stores/connectionStore";
 import { MINUTE_MS, type ExportCreation, type Timeline } from "@hereabouts/contract";
 import { useFocusEffect } from "@react-navigation/native";
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,8 +13,9 @@ import { useStore } from "zustand";
 import { createExport, fetchTimeline, fetchTrack } from "./api";
 import { isAtMostOneDay, resolveRange, type HistoryRange } from "./ranges";
 import { createReplay, type Replay } from "./replay";
-import type { Period, Track } from "./track";
+import type { Track } from "./track";
 import { readSavedPeriod } from "./trackStorage";
+import { useRangeQuery } from "./useRangeQuery";
 
 export interface TrackResult {
   /** undefined while it is loading. */
@@ -25,22 +25,6 @@ export interface TrackResult {
   /** null while offline, which the banner reports. */
   error: Error | null;
   refetch: () => void;
-}
-
-/** The period of a preset range depends on the time of the request, so an unobserved result is not cached. */
-function useRangeQuery<Data>(
-  name: string,
-  deviceId: string,
-  range: HistoryRange,
-  loadData: (deviceId: string, period: Period, signal: AbortSignal) => Promise<Data>,
-  isEnabled = true,
-): UseQueryResult<Data> {
-  return useQuery({
-    queryKey: queryKeys.getDeviceKey(deviceId, name, range),
-    queryFn: ({ signal }) => loadData(deviceId, resolveRange(range, getServerNowMs()), signal),
-    enabled: isEnabled,
-    gcTime: 0,
-  });
 }
 
 /** Returns the server's track, or the saved one while the server's cannot be loaded. */

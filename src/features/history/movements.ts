@@ -1,14 +1,16 @@
 import { getDistanceM, MINUTE_MS } from "@hereabouts/contract";
 import type { Period, Track, TrackPoint } from "./track";
 
-const MIN_DISPLACEMENT_M = 100;
+const MIN_DISPLACEMENT_M = 80;
+/** Simplification keeps the most extreme jitter of a stop, so this multiple of each accuracyM is added. */
+const MAX_ERROR_FACTOR = 2;
 /** A movement continues across a shorter pause. */
 const MIN_PAUSE_MS = 5 * MINUTE_MS;
-/** Covers the last part of a walk, which is shorter than MIN_DISPLACEMENT_M. */
-const END_MARGIN_MS = MINUTE_MS;
+/** Covers the last part of a walk, which is too short to count as a displacement. */
+const END_MARGIN_MS = 1.5 * MINUTE_MS;
 
 function isDisplaced(start: TrackPoint, end: TrackPoint): boolean {
-  return getDistanceM(start, end) > Math.max(MIN_DISPLACEMENT_M, 2 * (start.accuracyM + end.accuracyM));
+  return getDistanceM(start, end) > MIN_DISPLACEMENT_M + MAX_ERROR_FACTOR * (start.accuracyM + end.accuracyM);
 }
 
 /** Returns the newest point from which `track[endIndex]` is displaced, without going back across a gap. */

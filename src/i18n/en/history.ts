@@ -31,6 +31,7 @@ export const history = {
   replay: {
     slider: "Replay time",
     marker: "Replay position",
+    legend: "Moving",
     play: "Play",
     pause: "Pause",
     previous: "Previous movement",

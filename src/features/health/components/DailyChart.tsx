@@ -43,7 +43,8 @@ export function DailyChart(props: DailyChartProps): ReactNode {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS does not derive the adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={days.length}

@@ -1,10 +1,10 @@
 import { DeviceAvatar } from "@/features/devices/components/DeviceAvatar";
 import { useDevice, useDeviceIds } from "@/stores/deviceStore";
-import { spacing } from "@/theme";
+import { createStyleHook, radii, spacing } from "@/theme";
 import { Chip, ChipRow } from "@/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 interface DeviceSelectorProps {
   selectedId: string;
@@ -12,12 +12,17 @@ interface DeviceSelectorProps {
 }
 
 function DeviceOption({ deviceId, selectedId, onSelect }: DeviceSelectorProps & { deviceId: string }): ReactNode {
+  const styles = useStyles();
   const device = useDevice(deviceId);
   if (!device) return null;
   return (
     <Chip
       label={device.name}
-      leading={<DeviceAvatar device={device} size="small" />}
+      leading={
+        <View style={styles.avatar}>
+          <DeviceAvatar device={device} size="small" />
+        </View>
+      }
       isSelected={deviceId === selectedId}
       onPress={() => onSelect(deviceId)}
     />
@@ -26,6 +31,7 @@ function DeviceOption({ deviceId, selectedId, onSelect }: DeviceSelectorProps & 
 
 export function DeviceSelector(props: DeviceSelectorProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const deviceIds = useDeviceIds();
   if (deviceIds.length < 2) return null;
   return (
@@ -39,4 +45,7 @@ export function DeviceSelector(props: DeviceSelectorProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ selector: { paddingHorizontal: spacing.page, paddingBottom: spacing.md } });
+const useStyles = createStyleHook(({ colors }) => ({
+  selector: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  avatar: { marginLeft: -spacing.xs, borderRadius: radii.pill, backgroundColor: colors.card },
+}));

@@ -65,9 +65,7 @@ function FixBadges({ replay }: { replay: Replay }): ReactNode {
   const { speedKmh, accuracyM } = useStore(store, ({ timeMs }) => sampleTrack(track, timeMs).point);
   const gapMs = useStore(store, ({ timeMs }) => sampleTrack(track, timeMs).gapMs);
   if (gapMs > 0) {
-    return (
-      <Badge tone="warning" icon="help-circle" label={t("history.replay.gap", { duration: formatDuration(gapMs) })} />
-    );
+    return <Badge icon="help-circle-outline" label={t("history.replay.gap", { duration: formatDuration(gapMs) })} />;
   }
   return (
     <>

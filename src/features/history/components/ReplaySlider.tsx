@@ -9,21 +9,24 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useReplayMinuteMs } from "../hooks";
 import type { Replay } from "../replay";
-import type { Period } from "../track";
-import { MovementMarks } from "./MovementMarks";
+import { MovementLegend, MovementMarks } from "./MovementMarks";
 
 /** Native sliders hold 32-bit floats, which cannot represent epoch milliseconds, so the value is a step index. */
 const STEP_COUNT = 1000;
 
-function PeriodLabels({ period: { fromMs, toMs } }: { period: Period }): ReactNode {
+/** The labels share one line and do not scale. The replay time above them does. */
+function AxisLabels({ replay: { period, movements } }: { replay: Replay }): ReactNode {
   const todayStartMs = useTodayStartMs();
+  const renderLabel = (timeMs: number): ReactNode => (
+    <Text variant="caption" color="secondaryText" allowFontScaling={false}>
+      {isSameDay(period.fromMs, period.toMs) ? formatTime(timeMs) : formatDay(timeMs, todayStartMs)}
+    </Text>
+  );
   return (
-    <View style={styles.labels}>
-      {[fromMs, toMs].map((timeMs, index) => (
-        <Text key={index} variant="caption" color="secondaryText">
-          {isSameDay(fromMs, toMs) ? formatTime(timeMs) : formatDay(timeMs, todayStartMs)}
-        </Text>
-      ))}
+    <View aria-hidden style={styles.labels}>
+      {renderLabel(period.fromMs)}
+      {movements.length > 0 && <MovementLegend />}
+      {renderLabel(period.toMs)}
     </View>
   );
 }
@@ -51,7 +54,7 @@ export function ReplaySlider({ replay }: { replay: Replay }): ReactNode {
         onSlidingStart={replay.pause}
         onValueChange={(value) => replay.seekTo(period.fromMs + (durationMs * value) / STEP_COUNT)}
       />
-      <PeriodLabels period={period} />
+      <AxisLabels replay={replay} />
     </View>
   );
 }
