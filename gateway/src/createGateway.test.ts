@@ -1,4 +1,9 @@
-import { COMMAND_TIMEOUT_MS, HOUR_MS } from "@hereabouts/contract";
+import { COMMAND_TIMEOUT_MS, HOUR_MS, MINUTE_MS } from "@hereabouts/contract";
+import {
+  buildWatchFrame,
+  buildWatchHeartbeatFrame,
+  buildWatchLocationFrame,
+} from "@hereabouts/dev/simulator/watchFrames";
 import { createTestDevice, createTestUser, generateImei, HOME_POSITION } from "@hereabouts/dev/testing/fixtures";
 import { startTestGateway } from "@hereabouts/dev/testing/testGateway";
 import { startTestServer } from "@hereabouts/dev/testing/testServer";
@@ -15,6 +20,21 @@ function fetchDeviceResource(path = "") {
 
 async function fetchAlerts() {
   return (await owner.client.fetchJson("GET", `/alerts?deviceId=${device.id}`)).alerts;
+}
+
+function fetchHealthSummary() {
+  const [from, to] = [-HOUR_MS, HOUR_MS].map((offsetMs) =>
+    new Date(server.clock.getNow().getTime() + offsetMs).toISOString(),
+  );
+  return fetchDeviceResource(`/health?from=${from}&to=${to}&timeZone=UTC`);
+}
+
+/** Returns the function that makes the server listen again. */
+function stopListening() {
+  const httpServer = server.app.server;
+  const { port } = httpServer.address();
+  httpServer.close().closeAllConnections();
+  return () => once(httpServer.listen(port, "127.0.0.1"), "listening");
 }
 
 function createCommand(command) {
@@ -76,11 +96,8 @@ describe.each(["watch", "eview"])("%s", (protocol) => {
   test("steps and heart rate reach the health summary", async () => {
     tracker.sendSteps(412);
     tracker.sendHeartRate(68);
-    const [from, to] = [-HOUR_MS, HOUR_MS].map((offsetMs) =>
-      new Date(server.clock.getNow().getTime() + offsetMs).toISOString(),
-    );
     const fetchReadings = async () => {
-      const { latestReadings } = await fetchDeviceResource(`/health?from=${from}&to=${to}&timeZone=UTC`);
+      const { latestReadings } = await fetchHealthSummary();
       return Object.fromEntries(latestReadings.map(({ kind, value }) => [kind, value]));
     };
     await expect.poll(fetchReadings).toEqual({ steps: 412, heartRate: 68 });
@@ -112,15 +129,13 @@ describe.each(["watch", "eview"])("%s", (protocol) => {
   });
 
   test("an SOS that is sent and resent while the server is down is recorded once", async () => {
-    const httpServer = server.app.server;
-    const { port } = httpServer.address();
-    httpServer.close().closeAllConnections();
+    const resumeListening = stopListening();
     tracker.sendSos(HOME_POSITION);
     await expect.poll(() => gateway.logLines.join()).toMatch(/ECONNREFUSED","msg":"Upload failed/);
     tracker.disconnect();
     await tracker.connect();
     expect(tracker.unacknowledgedAlarmCount).toBe(1);
-    await once(httpServer.listen(port, "127.0.0.1"), "listening");
+    await resumeListening();
     await expect.poll(() => tracker.unacknowledgedAlarmCount).toBe(0);
     expect(await fetchAlerts()).toMatchObject([{ type: "sos" }]);
   });
@@ -156,4 +171,34 @@ describe.each(["watch", "eview"])("%s", (protocol) => {
     tracker.sendHeartbeat();
     await expect.poll(fetchDeviceResource).toMatchObject({ firmware: "FW_2.1" });
   });
+});
+
+test("an SOS with an unset clock is recorded once if its resends continue after a long outage", async () => {
+  const sosFrame = buildWatchLocationFrame(device.imei, { ts: new Date("2010-01-01"), batteryPct: 50, alarm: "sos" });
+  const { socket, getReceivedText } = await gateway.connectSocket("watch");
+  const countReplies = (keyword) => getReceivedText().split(`*${keyword}]`).length - 1;
+  const resumeListening = stopListening();
+  for (let sendCount = 1; sendCount <= 3; sendCount++) {
+    socket.write(Buffer.concat([sosFrame, buildWatchFrame(device.imei, "TKQ")]));
+    await expect.poll(() => countReplies("TKQ")).toBe(sendCount);
+    server.clock.advanceBy(MINUTE_MS);
+  }
+  await resumeListening();
+  await expect.poll(() => countReplies("AL")).toBe(1);
+  socket.write(sosFrame);
+  await expect.poll(() => countReplies("AL")).toBe(2);
+  expect(await fetchAlerts()).toMatchObject([{ type: "sos" }]);
+});
+
+test("a watch whose clock is slow does not have its steps counted twice", async () => {
+  const { socket } = await gateway.connectSocket("watch");
+  socket.write(buildWatchHeartbeatFrame(device.imei, 80, 4000));
+  await expect.poll(fetchDeviceResource).toMatchObject({ batteryPct: 80 });
+  const ts = new Date(server.clock.getNow().getTime() - 30_000);
+  server.clock.advanceBy(10_000);
+  socket.write(buildWatchLocationFrame(device.imei, { ts, batteryPct: 80, cumulativeStepCount: 4010 }));
+  socket.write(buildWatchHeartbeatFrame(device.imei, 79, 4020));
+  await expect.poll(fetchDeviceResource).toMatchObject({ batteryPct: 79 });
+  const { days } = await fetchHealthSummary();
+  expect(days.reduce((stepCount, day) => stepCount + (day.steps ?? 0), 0)).toBe(4020);
 });

@@ -96,6 +96,14 @@ describe("server faults", () => {
     expect(storedReports).toEqual([requests[0].reports[0]]);
   });
 
+  test("a location frame that repeats a queued alarm does not cancel its acknowledgement", async () => {
+    await startGateway();
+    const alarmFrame = buildFrame(0, "sos");
+    const locationFrame = Buffer.from(alarmFrame.toString().replace("AL_LTE", "UD_LTE"));
+    const connection = await sendWatchFrames([alarmFrame, locationFrame]);
+    await expect.poll(() => countAlarmReplies(connection)).toBe(1);
+  });
+
   test("a heartbeat is answered at once, and data only after the server's 200", async () => {
     handleRequest = refuseRequest;
     await startGateway();
@@ -215,9 +223,17 @@ describe("connection guards", () => {
     const connections = await Promise.all([0, 1, 2].map(() => gateway.connectSocket(protocol)));
     for (const { socket } of connections) socket.write(bytes);
     await expect.poll(() => connections.every(({ socket }) => socket.closed)).toBe(true);
-    expect(findLogEntries(`Unsupported format: ${message}`)).toMatchObject([expectedFields]);
     healthyConnection.socket.write(buildFrame(0, "sos"));
     await expect.poll(() => getIndexes(storedReports)).toEqual([0]);
+    expect(findLogEntries("Unsupported format")).toMatchObject([
+      { ...expectedFields, msg: expect.stringContaining(message) },
+    ]);
+  });
+
+  test("a tracker on the wrong port is logged although it disconnects before the timeout", async () => {
+    await startGateway();
+    (await gateway.connectSocket("watch")).socket.end(buildEviewHeartbeatFrame(IMEI, 1));
+    await expect.poll(() => findLogEntries("Unsupported format: no valid frame")).toHaveLength(1);
   });
 
   test("an idle connection is closed", async () => {

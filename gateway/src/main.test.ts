@@ -67,6 +67,11 @@ test.each([
   ],
   ["trackersCommand.ts add 123", 'imei must have exactly 15 digits, received "123"', () => ({})],
   ["trackersCommand.ts add 350000001234562 --protocol-device-id x", "protocolDeviceId", () => ({})],
+  [
+    "trackersCommand.ts add 350000001234562 --protocol-device-id 123456789012345",
+    "register 123456789012345 as the imei",
+    () => ({}),
+  ],
   ["trackersCommand.ts list", "GATEWAY_TOKEN differs", () => ({ GATEWAY_TOKEN: "x".repeat(32) })],
 ])("%s fails with one line: %s", async (commandLine, expectedCause, getEnvironment) => {
   const { exitCode, stderr } = await startProgram(commandLine.split(" "), getEnvironment()).result;

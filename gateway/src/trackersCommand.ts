@@ -3,6 +3,7 @@ import { Command } from "commander";
 import { ServerClient } from "./api/ServerClient";
 import { serverAccessConfigSchema } from "./config";
 import { DEFAULT_LIMITS } from "./limits";
+import { isImei } from "./protocols/protocol";
 
 function createServerClient(): ServerClient {
   const config = parseSettings(serverAccessConfigSchema, process.env);
@@ -40,8 +41,11 @@ async function updateTrackers(
 
 async function addTrackers(inputs: string[], registration: TrackerRegistration): Promise<void> {
   const imeis = parseImeis(inputs);
-  if (registration.protocolDeviceId !== undefined && imeis.length > 1)
+  const { protocolDeviceId } = registration;
+  if (protocolDeviceId && imeis.length > 1)
     throw new Error(`--protocol-device-id requires exactly one imei, received ${imeis.length}`);
+  if (protocolDeviceId && isImei(protocolDeviceId) && protocolDeviceId !== imeis[0])
+    throw new Error(`A 15-digit id is matched only to an imei; register ${protocolDeviceId} as the imei instead`);
   await updateTrackers(
     imeis,
     async (client, imei) => `Registered ${formatTracker(await client.registerTracker(imei, registration))}`,

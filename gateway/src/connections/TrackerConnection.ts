@@ -3,14 +3,12 @@ import type { Socket } from "node:net";
 import { CommandChannel } from "../commands/CommandChannel";
 import type { CommandDispatcher } from "../commands/CommandDispatcher";
 import type { GatewayContext } from "../context";
-import { isImei, ProtocolError, type Message, type Protocol } from "../protocols/protocol";
+import { ProtocolError, type Protocol } from "../protocols/protocol";
+import { ReportBuilder } from "../reports/ReportBuilder";
 import type { ReportQueue } from "../reports/ReportQueue";
 import type { Connection, ConnectionRegistry } from "./ConnectionRegistry";
 import { FrameReader, type FrameListener } from "./FrameReader";
 import type { ReadScheduler } from "./ReadScheduler";
-
-/** `firmware` is the only field of unbounded length. This limit keeps a report under 1 KB, and a batch under 1 MB. */
-const MAX_FIRMWARE_LENGTH = 100;
 
 export interface ConnectionContext extends GatewayContext {
   registry: ConnectionRegistry;
@@ -26,21 +24,22 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
   private commandChannel?: CommandChannel<Frame>;
   private closeAtMs: number;
   private queuedReportCount = 0;
-  private firmware?: string;
+  private hasLoggedError = false;
+  /** A closed socket has no remoteAddress. */
+  private readonly remoteAddress?: string;
+  private readonly reportBuilder = new ReportBuilder();
 
   constructor(
     private readonly context: ConnectionContext,
     private readonly protocol: Protocol<Frame>,
     private readonly socket: Socket,
   ) {
-    const { limits, registry, readScheduler } = context;
+    const { limits, readScheduler } = context;
     this.frameReader = new FrameReader(socket, protocol.createFramer(), readScheduler, this);
     this.closeAtMs = performance.now() + limits.identificationTimeoutMs;
+    this.remoteAddress = socket.remoteAddress;
     socket.on("error", (error) => this.close(error.message));
-    socket.on("close", () => {
-      this.stopReading();
-      registry.removeConnection(this);
-    });
+    socket.on("close", () => this.handleClose());
   }
 
   get isThrottled(): boolean {
@@ -54,13 +53,7 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
   checkDeadlines(nowMs: number): void {
     this.frameReader.checkDeadlines(nowMs, this.context.limits.frameStallTimeoutMs);
     this.commandChannel?.checkDeadlines(nowMs);
-    if (nowMs < this.closeAtMs) return;
-    if (this.trackerId) this.close("idle timeout");
-    else if (this.socket.bytesRead === 0) this.close("identification timeout");
-    else
-      this.handleError(
-        new ProtocolError("Unsupported format: no valid frame with a tracker id; check the tracker's port"),
-      );
+    if (nowMs >= this.closeAtMs) this.close(this.trackerId ? "idle timeout" : "identification timeout");
   }
 
   stopReading(): void {
@@ -82,13 +75,13 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
       if (!reports.some((report) => report.alarms)) this.writeBytes(reply);
       return;
     }
-    if (!this.trackerId && !this.socket.destroyed) this.bindTracker(trackerId, message.commandAddress);
+    if (!this.trackerId) this.bindTracker(trackerId, message.commandAddress);
     const isReplyImmediate = isHeartbeat || reports.length === 0;
     if (isReplyImmediate) this.writeBytes(reply);
     if (reports.length > 0)
       this.enqueueReports(
         trackerId,
-        this.completeReports(trackerId, message, receivedAt),
+        this.reportBuilder.buildReports(trackerId, message, receivedAt),
         isReplyImmediate ? undefined : reply,
       );
     if (trackerId === this.trackerId) this.commandChannel?.handleFrame(frame, nowMs);
@@ -96,19 +89,31 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
   }
 
   handleError(error: Error): void {
-    const { remoteAddress } = this.socket;
+    const { remoteAddress } = this;
     const fields =
       error instanceof ProtocolError
         ? { remoteAddress, trackerId: error.trackerId ?? this.trackerId }
         : { remoteAddress, trackerId: this.trackerId, stack: error.stack };
     const message = error instanceof ProtocolError ? error.message : "Cannot process a frame";
     this.context.rateLimitedLogger.writeLine("error", fields, message);
+    this.hasLoggedError = true;
     this.close(message);
+  }
+
+  private handleClose(): void {
+    this.stopReading();
+    this.context.registry.removeConnection(this);
+    if (this.trackerId || this.hasLoggedError || this.socket.bytesRead === 0) return;
+    this.handleError(
+      new ProtocolError("Unsupported format: no valid frame with a tracker id; check the tracker's port"),
+    );
   }
 
   private bindTracker(trackerId: string, commandAddress?: string): void {
     const { registry, limits, commandDispatcher, logger } = this.context;
     this.trackerId = trackerId;
+    // The last frames of a closed connection must not displace the tracker's next connection.
+    if (this.socket.destroyed) return;
     this.commandChannel = new CommandChannel({
       protocol: this.protocol,
       commandAddress,
@@ -120,24 +125,10 @@ export class TrackerConnection<Frame> implements Connection, FrameListener<Frame
     logger.debug({ trackerId }, "Tracker connected");
   }
 
-  private completeReports(trackerId: string, { reports, isHeartbeat }: Message, receivedAt: Date): Report[] {
-    const receivedAtText = receivedAt.toISOString();
-    return reports.map((report: Report) => {
-      report[isImei(trackerId) ? "imei" : "protocolDeviceId"] = trackerId;
-      report.receivedAt = receivedAtText;
-      report.firmware &&= report.firmware.slice(0, MAX_FIRMWARE_LENGTH);
-      if (trackerId !== this.trackerId) return report;
-      this.firmware = report.firmware ?? this.firmware;
-      // The tracker reports its firmware once per connection, and it can be claimed again during that connection.
-      if (isHeartbeat) report.firmware = this.firmware;
-      return report;
-    });
-  }
-
   private enqueueReports(trackerId: string, reports: Report[], acknowledgement?: Buffer): void {
     const reportCount = reports.length;
     this.queuedReportCount += reportCount;
-    this.context.reportQueue.enqueueReports(trackerId, reports, (outcome) => {
+    this.context.reportQueue.enqueueReports(trackerId, reports, acknowledgement !== undefined, (outcome) => {
       this.queuedReportCount -= reportCount;
       if (outcome !== "dropped") this.writeBytes(acknowledgement);
       if (outcome === "stored" && trackerId === this.trackerId) this.commandChannel?.startSetup(performance.now());

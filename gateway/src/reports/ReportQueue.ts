@@ -1,6 +1,7 @@
 import { MAX_REPORTS_PER_REQUEST, SECOND_MS, type Report } from "@hereabouts/contract";
 import { UploadQueue, type UploadPolicy } from "../api/UploadQueue";
 import type { GatewayContext } from "../context";
+import { ResendCache } from "./ResendCache";
 
 /** "rejected": the server answered 200 but stores nothing for the tracker. "dropped": the server has not answered. */
 export type ReportOutcome = "stored" | "rejected" | "dropped";
@@ -8,6 +9,7 @@ export type ReportOutcome = "stored" | "rejected" | "dropped";
 /** The reports of one frame. */
 interface ReportGroup {
   trackerId: string;
+  needsAcknowledgement: boolean;
   unsettledCount: number;
   outcome: ReportOutcome;
   onSettled(outcome: ReportOutcome): void;
@@ -58,6 +60,7 @@ export class ReportQueue {
   private readonly alarmQueue: UploadQueue<QueuedReport>;
   private readonly routineQueues: UploadQueue<QueuedReport>[];
   private readonly alarmsByKey = new Map<string, QueuedReport>();
+  private readonly resendCache = new ResendCache();
   private reportCount = 0;
   private nextSequenceNumber = 0;
   private dropCounts?: { droppedReportCount: number; refusedAlarmCount: number };
@@ -77,8 +80,19 @@ export class ReportQueue {
   }
 
   /** Calls `onSettled` once, when all `reports` have left the queue; with "dropped" if any of them was dropped. */
-  enqueueReports(trackerId: string, reports: Report[], onSettled: ReportGroup["onSettled"]): void {
-    const group: ReportGroup = { trackerId, unsettledCount: reports.length, outcome: "stored", onSettled };
+  enqueueReports(
+    trackerId: string,
+    reports: Report[],
+    needsAcknowledgement: boolean,
+    onSettled: ReportGroup["onSettled"],
+  ): void {
+    const group: ReportGroup = {
+      trackerId,
+      needsAcknowledgement,
+      unsettledCount: reports.length,
+      outcome: "stored",
+      onSettled,
+    };
     for (const report of reports) {
       if (report.alarms) this.enqueueAlarm(report, group);
       else this.enqueueRoutineReport(report, group);
@@ -91,8 +105,11 @@ export class ReportQueue {
   }
 
   private enqueueAlarm(report: Report, group: ReportGroup): void {
-    const alarmKey = JSON.stringify([group.trackerId, report.ts, report.alarms, report.fix !== undefined]);
+    const { trackerId, needsAcknowledgement } = group;
+    const alarmKey = JSON.stringify([trackerId, report.ts, report.alarms, Boolean(report.fix), needsAcknowledgement]);
     const original = this.alarmsByKey.get(alarmKey);
+    const originalJson = original?.json ?? this.resendCache.findReport(alarmKey);
+    if (originalJson) this.resendCache.retainReport(alarmKey, originalJson);
     if (original?.group === group) {
       group.unsettledCount--;
     } else if (original) {
@@ -102,22 +119,23 @@ export class ReportQueue {
     } else if (this.alarmsByKey.size >= this.context.limits.maxQueuedReportCount) {
       this.dropReport(group, "refusedAlarmCount");
     } else {
-      this.alarmsByKey.set(alarmKey, this.appendReport(this.alarmQueue, report, group, alarmKey));
+      const json = originalJson ?? JSON.stringify(report);
+      this.alarmsByKey.set(alarmKey, this.appendReport(this.alarmQueue, json, group, alarmKey));
     }
   }
 
   private enqueueRoutineReport(report: Report, group: ReportGroup): void {
     const partitionIndex = Number(group.trackerId.slice(-6)) % PARTITION_COUNT || 0;
-    this.appendReport(this.routineQueues[partitionIndex] as UploadQueue<QueuedReport>, report, group);
+    this.appendReport(this.routineQueues[partitionIndex] as UploadQueue<QueuedReport>, JSON.stringify(report), group);
   }
 
   private appendReport(
     queue: UploadQueue<QueuedReport>,
-    report: Report,
+    json: string,
     group: ReportGroup,
     alarmKey?: string,
   ): QueuedReport {
-    const queuedReport = { json: JSON.stringify(report), sequenceNumber: this.nextSequenceNumber++, alarmKey, group };
+    const queuedReport = { json, sequenceNumber: this.nextSequenceNumber++, alarmKey, group };
     queue.enqueueItem(queuedReport);
     if (++this.reportCount > this.context.limits.maxQueuedReportCount) this.dropOldestRoutineReport();
     return queuedReport;
@@ -152,6 +170,7 @@ export class ReportQueue {
       if (code)
         rateLimitedLogger.writeLine("warn", { trackerId: group.trackerId }, LOG_MESSAGE_BY_REJECTION_CODE[code]);
       if (alarmKey) this.alarmsByKey.delete(alarmKey);
+      if (alarmKey && code) this.resendCache.deleteReport(alarmKey);
       settleReport(group, code ? "rejected" : "stored");
     });
   }
