@@ -22,11 +22,11 @@ async function fetchAlerts() {
   return (await owner.client.fetchJson("GET", `/alerts?deviceId=${device.id}`)).alerts;
 }
 
-function fetchHealthSummary() {
+function fetchRecentData(path) {
   const [from, to] = [-HOUR_MS, HOUR_MS].map((offsetMs) =>
     new Date(server.clock.getNow().getTime() + offsetMs).toISOString(),
   );
-  return fetchDeviceResource(`/health?from=${from}&to=${to}&timeZone=UTC`);
+  return fetchDeviceResource(`${path}?from=${from}&to=${to}&timeZone=UTC`);
 }
 
 /** Returns the function that makes the server listen again. */
@@ -76,6 +76,21 @@ describe.each(["watch", "eview"])("%s", (protocol) => {
     await expect.poll(fetchDeviceResource).toMatchObject({ lastFix: fix, batteryPct: 64, firmware: "FW_2.1" });
   });
 
+  test("fixes with a time zone error that arrive in one millisecond are all stored, in order", async () => {
+    tracker.disconnect();
+    let offsetMs = HOUR_MS;
+    const clock = { getNow: () => new Date(server.clock.getNow().getTime() + offsetMs) };
+    const offsetTracker = await gateway.connectTracker(protocol, device.imei, { clock });
+    for (const lat of [10, 11, 12]) {
+      offsetMs += MINUTE_MS;
+      offsetTracker.sendFix({ lat, lng: 20 });
+    }
+    await expect
+      .poll(() => fetchRecentData("/fixes"))
+      .toMatchObject({ fixes: [{ lat: 10 }, { lat: 11 }, { lat: 12 }] });
+    expect(await fetchDeviceResource()).toMatchObject({ lastFix: { lat: 12 } });
+  });
+
   test("a heartbeat sets lastSeenAt", async () => {
     tracker.sendHeartbeat();
     await expect
@@ -97,7 +112,7 @@ describe.each(["watch", "eview"])("%s", (protocol) => {
     tracker.sendSteps(412);
     tracker.sendHeartRate(68);
     const fetchReadings = async () => {
-      const { latestReadings } = await fetchHealthSummary();
+      const { latestReadings } = await fetchRecentData("/health");
       return Object.fromEntries(latestReadings.map(({ kind, value }) => [kind, value]));
     };
     await expect.poll(fetchReadings).toEqual({ steps: 412, heartRate: 68 });
@@ -199,6 +214,6 @@ test("a watch whose clock is slow does not have its steps counted twice", async 
   socket.write(buildWatchLocationFrame(device.imei, { ts, batteryPct: 80, cumulativeStepCount: 4010 }));
   socket.write(buildWatchHeartbeatFrame(device.imei, 79, 4020));
   await expect.poll(fetchDeviceResource).toMatchObject({ batteryPct: 79 });
-  const { days } = await fetchHealthSummary();
+  const { days } = await fetchRecentData("/health");
   expect(days.reduce((stepCount, day) => stepCount + (day.steps ?? 0), 0)).toBe(4020);
 });

@@ -7,6 +7,7 @@ const MAX_FIRMWARE_LENGTH = 100;
 /** Turns the decoded reports of one connection into the API's reports, in place. */
 export class ReportBuilder {
   private tracker?: { id: string; firmware?: string; hasHeartbeatStepCount?: boolean };
+  private lastDistinctReceivedAtMs = 0;
 
   buildReports(trackerId: string, { reports, isHeartbeat }: Message, receivedAt: Date): Report[] {
     if (this.tracker?.id !== trackerId) this.tracker = { id: trackerId };
@@ -14,7 +15,8 @@ export class ReportBuilder {
     const receivedAtText = receivedAt.toISOString();
     return reports.map((report: Report) => {
       report[isImei(trackerId) ? "imei" : "protocolDeviceId"] = trackerId;
-      report.receivedAt = receivedAtText;
+      const isDatedAhead = report.ts !== undefined && Date.parse(report.ts) > receivedAt.getTime();
+      report.receivedAt = isDatedAhead ? this.getDistinctReceivedAt(receivedAt) : receivedAtText;
       report.firmware &&= report.firmware.slice(0, MAX_FIRMWARE_LENGTH);
       tracker.firmware = report.firmware ?? tracker.firmware;
       if (isHeartbeat) {
@@ -28,5 +30,11 @@ export class ReportBuilder {
       }
       return report;
     });
+  }
+
+  /** The server stores a report with a time zone error at its receivedAt, and keeps one fix per millisecond. */
+  private getDistinctReceivedAt(receivedAt: Date): string {
+    this.lastDistinctReceivedAtMs = Math.max(receivedAt.getTime(), this.lastDistinctReceivedAtMs + 1);
+    return new Date(this.lastDistinctReceivedAtMs).toISOString();
   }
 }
