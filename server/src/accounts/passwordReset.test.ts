@@ -32,6 +32,11 @@ test("a code in lower case with separators sets the password and ends every sess
   expect([await signIn(user.password), await signIn("new-password")]).toEqual(["INVALID_CREDENTIALS", "OK"]);
 });
 
+test.each(["tom&sue@example.com", "ana@bücher.example", "josé@example.com"])("a code reaches %s", async (email) => {
+  const user = await createTestUser(server, email);
+  expect((await resetPassword(user, await requestResetCode(server, email))).status).toBe(204);
+});
+
 test("an unknown email gets 204 and no mail, and is not kept", async () => {
   const email = "unknown@example.com";
   expect((await postAnonymously("/auth/forgot", { email })).status).toBe(204);
