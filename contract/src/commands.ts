@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { UPDATE_INTERVALS_SEC } from "./limits";
+import { COMMAND_TIMEOUT_MS, UPDATE_INTERVALS_SEC } from "./limits";
 import { idSchema, timestampSchema } from "./primitives";
 
 export const commandPayloadSchema = z.discriminatedUnion("kind", [
@@ -20,6 +20,13 @@ export const commandRequestSchema = z
   })
   .and(commandPayloadSchema);
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
+
+export const COMMAND_TIMEOUT_FAILURE = { state: "failed", failureReason: "timeout" } as const;
+
+/** True if `command` is still stored as pending after its timeout. The server stores the failure up to a minute later. */
+export function hasCommandExpired({ state, createdAt }: CommandRequest, nowMs: number): boolean {
+  return state === "pending" && nowMs - Date.parse(createdAt) >= COMMAND_TIMEOUT_MS;
+}
 
 export const commandListSchema = z.object({ commands: z.array(commandRequestSchema) });
 export type CommandList = z.infer<typeof commandListSchema>;

@@ -52,7 +52,9 @@ test("acceptance check 7: frequency change times out", async ({ page, backend, o
   await backend.advanceClock(8 * MINUTE_MS);
   await expect(getText(page, "Stale")).toBeVisible();
   await expect(getText(page, "Pending")).toBeVisible();
-  await backend.advanceClock(2 * MINUTE_MS);
+  // The failure must show before runDueTasks, which runs only once a minute, has stored it.
+  backend.clock.advanceBy(2 * MINUTE_MS);
+  backend.server.app.streamHub.sendHeartbeats();
   await expect(getText(page, /^Failed: the tracker did not confirm the 30 s setting/)).toBeVisible();
   await expect(getText(page, /The tracker did not send its position/)).toBeVisible();
   await expect(getButton(page, /^Update frequency/)).toContainText("1 min");
@@ -96,6 +98,14 @@ test("typed and picked SOS contacts reach the watch after a failure and Retry", 
   await expect(getText(page, "Pending")).toBeVisible();
   await backend.advanceClock(10 * MINUTE_MS);
   await expect(getText(page, /^Failed: the tracker did not confirm the SOS contacts/)).toBeVisible();
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("+14155550142");
+  await setAirplaneMode(page, true);
+  await page.reload();
+  await openDeviceDetails(page, "Rosa");
+  await getText(page, "Can't check now whether the tracker has these numbers").scrollIntoViewIfNeeded();
+  await checkScreen(page, "sos-contacts-offline");
+  await setAirplaneMode(page, false);
   await watch.connect();
   await getButton(page, "Retry").click();
   await expect.poll(() => watch.sosContacts).toEqual(["+447700900123", "+14155550142"]);

@@ -1,8 +1,13 @@
-import type { CommandRequest, GatewayCommand } from "@hereabouts/contract";
+import {
+  COMMAND_TIMEOUT_FAILURE,
+  hasCommandExpired,
+  type CommandRequest,
+  type GatewayCommand,
+} from "@hereabouts/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
 import { serializeCommand } from "./commandEvents";
-import { getExpiryCutoff, TIMEOUT_FAILURE } from "./failExpiredCommands";
+import { getExpiryCutoff } from "./failExpiredCommands";
 
 const MAX_LISTED_COMMANDS_PER_KIND = 10;
 
@@ -19,10 +24,11 @@ export async function listCommands(db: Database, deviceId: string, now: Date): P
     .where("rank", "<=", MAX_LISTED_COMMANDS_PER_KIND)
     .orderBy("sequenceNumber", "desc")
     .execute();
-  return rows.map((row) => {
-    const hasExpired = row.state === "pending" && row.createdAt <= getExpiryCutoff(now);
-    return serializeCommand(hasExpired ? { ...row, ...TIMEOUT_FAILURE } : row);
-  });
+  return rows
+    .map(serializeCommand)
+    .map((command) =>
+      hasCommandExpired(command, now.getTime()) ? { ...command, ...COMMAND_TIMEOUT_FAILURE } : command,
+    );
 }
 
 /** Returns the unexpired pending commands of all claimed trackers, oldest first. */

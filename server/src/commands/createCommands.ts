@@ -35,6 +35,7 @@ export async function createCommands(
     )
     .returningAll()
     .execute();
-  await publishCommands(transaction, [...supersededRows, ...createdRows]);
+  // In this order, a superseded command is never the newest one that a client knows.
+  await publishCommands(transaction, [...createdRows, ...supersededRows]);
   return createdRows.map(serializeCommand);
 }

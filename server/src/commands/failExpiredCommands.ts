@@ -1,8 +1,6 @@
-import { COMMAND_TIMEOUT_MS } from "@hereabouts/contract";
+import { COMMAND_TIMEOUT_FAILURE, COMMAND_TIMEOUT_MS } from "@hereabouts/contract";
 import type { ServerContext } from "../context";
 import { publishCommands } from "./commandEvents";
-
-export const TIMEOUT_FAILURE = { state: "failed", failureReason: "timeout" } as const;
 
 /** A pending command whose createdAt is at or before the returned time has expired at `now`. */
 export function getExpiryCutoff(now: Date): Date {
@@ -21,7 +19,7 @@ export async function failExpiredCommands({ db }: ServerContext, now: Date): Pro
       .skipLocked();
     const rows = await transaction
       .updateTable("commands")
-      .set(TIMEOUT_FAILURE)
+      .set(COMMAND_TIMEOUT_FAILURE)
       .where("id", "in", expiredCommands)
       .returningAll()
       .execute();

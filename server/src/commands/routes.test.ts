@@ -88,6 +88,15 @@ test("of concurrent commands of one kind, only the newest stays pending", async 
   expect(await listGatewayCommands()).toMatchObject([{ kind: "setInterval" }, { kind: "requestFix", value: null }]);
 });
 
+test("the stream sends a new command before the failure of the one that it supersedes", async () => {
+  const stream = await openStream(server, owner);
+  await requestInterval(10);
+  await requestInterval(30);
+  await stream.waitForEvent("command", ({ command }) => command.failureReason === "superseded");
+  expect(stream.getEvents("command").map(({ command }) => command.state)).toEqual(["pending", "pending", "failed"]);
+  await stream.close();
+});
+
 test("a late confirmation is recorded unless a newer command was applied", async () => {
   const oldestCommand = await requestInterval(10);
   const expiredCommand = await requestInterval(30);

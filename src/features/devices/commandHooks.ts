@@ -1,5 +1,12 @@
 import { queryClient, queryKeys } from "@/api/queryClient";
-import type { CommandCreation, CommandKind, CommandRequest } from "@hereabouts/contract";
+import { useServerTime } from "@/stores/clockStore";
+import {
+  COMMAND_TIMEOUT_FAILURE,
+  hasCommandExpired,
+  type CommandCreation,
+  type CommandKind,
+  type CommandRequest,
+} from "@hereabouts/contract";
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
 import { createCommand, fetchCommands } from "./api";
 
@@ -13,11 +20,16 @@ export function useCommands(deviceId: string): UseQueryResult<CommandRequest[]> 
   });
 }
 
+/** Returns the newest command of `kind`, in its state at the current server time. */
 export function useLatestCommand<Kind extends CommandKind>(
   deviceId: string,
   kind: Kind,
 ): CommandOfKind<Kind> | undefined {
-  return useCommands(deviceId).data?.find((command): command is CommandOfKind<Kind> => command.kind === kind);
+  const command = useCommands(deviceId).data?.find(
+    (candidate): candidate is CommandOfKind<Kind> => candidate.kind === kind,
+  );
+  const hasExpired = useServerTime((nowMs) => command !== undefined && hasCommandExpired(command, nowMs));
+  return command && hasExpired ? { ...command, ...COMMAND_TIMEOUT_FAILURE } : command;
 }
 
 /** Follows a request that creates a command. Its response is not cached: the confirmation can arrive before it. */

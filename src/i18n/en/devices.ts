@@ -126,6 +126,7 @@ export const devices = {
     title: "SOS contacts",
     none: "None",
     change: "the SOS contacts",
+    stateUnknown: "Can't check now whether the tracker has these numbers",
     message: "The tracker calls these numbers when its SOS button is pressed. Add up to 3, the most important first.",
     noVoicePlan: "This device has no voice plan, so it cannot call anyone. SOS alerts still reach the app.",
     field: "Contact {{position}}",
@@ -140,7 +141,7 @@ export const devices = {
     action: "Remove device",
     title: "Remove {{name}}?",
     message:
-      "Its history, fences and health data are deleted for good. Nobody will see its position or get its alerts, not even an SOS.",
+      "Its history, fences and health data are deleted for good. Nobody will see it or get its alerts in the app, not even an SOS. The tracker itself keeps its SOS contacts.",
     confirm: "Remove",
   },
   leave: {

@@ -12,19 +12,25 @@ interface CommandRowProps extends RowProps {
   command: CommandRequest | undefined;
   /** Names the command's value within a sentence. */
   change: string;
+  warning?: string;
   retryState: { error: Error | null; isPending: boolean };
   /** Omitted for a role that may not retry. */
   onRetry?: () => void;
 }
 
 /** The row of a setting that the tracker must confirm, with its Pending or failed state. */
-export function CommandRow({ command, change, retryState, onRetry, ...rowProps }: CommandRowProps): ReactNode {
+export function CommandRow({ command, change, warning, retryState, onRetry, ...rowProps }: CommandRowProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const failureReason = command?.failureReason === "rejected" ? "rejected" : "timeout";
   return (
     <>
       <Row {...rowProps} isDisabled={isOffline} />
+      {!!warning && (
+        <View style={styles.status}>
+          <Notice tone="warning" message={warning} />
+        </View>
+      )}
       {command?.state === "pending" && (
         <Inline role="status" style={styles.status}>
           <Badge tone="warning" icon="hourglass-outline" label={t("devices.command.pending")} />

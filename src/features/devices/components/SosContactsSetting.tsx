@@ -3,7 +3,7 @@ import { hasRole, type Device } from "@hereabouts/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useLatestCommand } from "../commandHooks";
+import { useCommands, useLatestCommand } from "../commandHooks";
 import { useDeviceUpdate } from "../hooks";
 import { CommandRow } from "./CommandRow";
 
@@ -11,6 +11,9 @@ export function SosContactsSetting({ device: { id: deviceId, role, sosContacts }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const command = useLatestCommand(deviceId, "setSosContacts");
+  const { data: commands, isFetched } = useCommands(deviceId);
+  // sosContacts holds the requested numbers. Only their command says whether the tracker has them.
+  const isStateUnknown = isFetched && !commands && sosContacts.length > 0;
   const update = useDeviceUpdate(deviceId);
   const canEdit = hasRole(role, "manager");
   return (
@@ -24,6 +27,7 @@ export function SosContactsSetting({ device: { id: deviceId, role, sosContacts }
       change={t("devices.sosContacts.change")}
       retryState={update}
       onRetry={canEdit ? () => update.mutate({ sosContacts }) : undefined}
+      warning={isStateUnknown ? t("devices.sosContacts.stateUnknown") : undefined}
     />
   );
 }
