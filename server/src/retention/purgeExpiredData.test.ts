@@ -5,6 +5,7 @@ import { formatRange } from "@hereabouts/dev/testing/historyData";
 import { startTestServer } from "@hereabouts/dev/testing/testServer";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { listPartitions } from "../database/partitions";
+import { ROLLUP_BUCKET_MS } from "../ingest/fixRollups";
 import { purgeExpiredData } from "./purgeExpiredData";
 
 const WAITING_DETACH = `pg_stat_activity
@@ -44,6 +45,37 @@ test("the purge removes what is just over 90 days old and keeps what is just und
   }
   expect(await runQuery("SELECT received_at AS ts FROM alarm_receipts")).toEqual(expectedRows);
   expect(await runQuery("SELECT email FROM invites")).toEqual([{ email: "retained@example.com" }]);
+});
+
+test("the purge clears an expired last fix and its copy in a newer alert", async () => {
+  await postReport();
+  server.clock.advanceBy(DAY_MS);
+  await postReport({ fix: createFixAtDistance(0, 1000) });
+  server.clock.advanceBy(RETENTION_MS - SECOND_MS);
+  await postReport({ fix: undefined, alarms: ["sos"] });
+  const fetchAccuraciesM = async () => [
+    (await runQuery("SELECT usable_fix_accuracy_m AS value FROM device_states"))[0].value,
+    (await owner.client.fetchJson("GET", `/devices/${device.id}`)).lastFix?.accuracyM ?? null,
+    (await owner.client.fetchJson("GET", "/alerts")).alerts[0].accuracyM,
+  ];
+  await runPurge();
+  expect(await fetchAccuraciesM()).toEqual([null, 1000, 1000]);
+  server.clock.advanceBy(DAY_MS);
+  await runPurge();
+  expect(await fetchAccuraciesM()).toEqual([null, null, null]);
+  await postReport({ fix: undefined, alarms: ["sos"] });
+  expect(await fetchAccuraciesM(), "ingest restores no cached fix").toEqual([null, null, null]);
+  expect(await countRows("device_states, alerts WHERE coalesce(fix_lat, usable_fix_lat, lat) IS NOT NULL")).toBe(0);
+});
+
+test("a purge at midnight keeps the partition in which the rollup of the oldest acceptable fix starts", async () => {
+  server.clock.advanceBy(RETENTION_MS + 12 * HOUR_MS);
+  const getOldestName = async () => (await listPartitions(server.context.db, "fix_rollups"))[0].name;
+  await runPurge();
+  expect(await getOldestName()).toBe("fix_rollups_2027_01_05");
+  server.clock.advanceBy(ROLLUP_BUCKET_MS);
+  await runPurge();
+  expect(await getOldestName()).toBe("fix_rollups_2027_01_06");
 });
 
 test("a server that starts after long downtime drops the expired partitions and credentials", async () => {

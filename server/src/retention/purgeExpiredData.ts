@@ -4,6 +4,7 @@ import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { getDayStartMs, PARTITIONED_TABLES } from "../database/partitions";
 import { saveStepBaselines } from "../health/stepCounter";
+import { clearExpiredPositions } from "./clearExpiredPositions";
 import { deleteExpiredRows } from "./deleteExpiredRows";
 import { dropExpiredPartitions } from "./dropExpiredPartitions";
 import { getRetentionCutoff } from "./retentionPeriod";
@@ -21,6 +22,7 @@ async function purgeIfDue(connection: Database, now: Date): Promise<void> {
   await saveStepBaselines(connection, cutoff);
   for (const table of PARTITIONED_TABLES) await dropExpiredPartitions(connection, table, cutoff);
   await deleteExpiredRows(connection, now);
+  await clearExpiredPositions(connection, cutoff);
   const nextDueMs = getDayStartMs(now.getTime() - PURGE_TIME_OF_DAY_MS) + DAY_MS + PURGE_TIME_OF_DAY_MS;
   await connection
     .updateTable("purgeSchedule")
