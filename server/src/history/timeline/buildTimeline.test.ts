@@ -134,6 +134,25 @@ test("after the last fix, a stop lasts until the last report, unless a reportTim
   expect(describeSegments(createLeg(0, 10, 0, 900), state)).toEqual(["trip 0-10", "gap 10-300"]);
 });
 
+test("heartbeats after a watch's last two minutes of fixes make its arrival a stop", () => {
+  const fixes = [...createLeg(0, 10, 1200, 0), ...createLeg(11, 12)];
+  const nowMs = 300 * MINUTE_MS;
+  expect(describeSegments(fixes, { nowMs, lastSeenMs: 290 * MINUTE_MS })).toEqual(["trip 0-10", "Home 10-290"]);
+  expect(describeSegments(fixes, { nowMs })).toEqual(["trip 0-12", "gap 12-300"]);
+});
+
+test.each([
+  ["within walking distance", 600, {}, ["Home 0-15", "trip 15-45", "Home 45-60"]],
+  ["within reach of its reported speed", 6000, { speedKmh: 40 }, ["Home 0-15", "trip 15-45", "Home 45-60"]],
+  ["out of reach", 6000, {}, ["Home 0-60"]],
+  ["within jitter", 180, {}, ["Home 0-60"]],
+  ["from Wi-Fi", 600, { source: "wifi" }, ["Home 0-60"]],
+])("the timeline at an interval of 15 minutes with a single fix %s", (_name, distanceM, values, expectedRows) => {
+  const fixes = [0, 15, 30, 45, 60].flatMap((minute) => createLeg(minute, minute, minute === 30 ? distanceM : 0));
+  Object.assign(fixes[2], values);
+  expect(describeSegments(fixes, { isGap: createGapRule([{ tsMs: 0, intervalSec: 900 }]) })).toEqual(expectedRows);
+});
+
 test("a trip across the start of the range counts only the distance inside it", () => {
   expect(buildSegments(createLeg(-10, 10, 0, 2000))).toMatchObject([{ kind: "trip", distanceM: 1000 }]);
 });

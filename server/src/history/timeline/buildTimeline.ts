@@ -10,6 +10,7 @@ import type { GapRule } from "../gapRule";
 import { isNear } from "./findStops";
 import { getPathLengthM } from "./getPathLengthM";
 import { removeOutliers } from "./removeOutliers";
+import { createRestRule, isAtRestAtEnd, type RestRule } from "./restRules";
 import { segmentTrack, type Segment } from "./segmentTrack";
 
 export interface TimelineInput {
@@ -23,19 +24,6 @@ export interface TimelineInput {
   /** Arrival time of the last report of any kind. */
   lastSeenMs: number;
   isGap: GapRule;
-}
-
-/** Tells whether the tracker may have rested at the position of `start` until `endMs`. */
-type RestRule = (start: TimedFix, endMs: number) => boolean;
-
-/** A rest is disproved by a reportTimeout, or by more than one approximate fix that is far away even for its accuracy. */
-function createRestRule({ fixes, reportTimeoutTimesMs }: TimelineInput): RestRule {
-  const approximateFixes = fixes.filter((fix) => fix.accuracyM > MAX_FENCE_ACCURACY_M);
-  return (start, endMs) => {
-    const isDuringRest = (tsMs: number): boolean => tsMs > start.tsMs && tsMs <= endMs;
-    const distantFixes = approximateFixes.filter((fix) => isDuringRest(fix.tsMs) && !isNear(start, fix, 2));
-    return distantFixes.length <= 1 && !reportTimeoutTimesMs.some(isDuringRest);
-  };
 }
 
 /** Splits `fixes` at each gap, except where the tracker rested and the gap ends where it began. */
@@ -61,13 +49,12 @@ function insertGaps(segments: Segment[], fromMs: number, toMs: number): Segment[
 
 function findSegments(input: TimelineInput): Segment[] {
   const { isGap, nowMs, lastSeenMs } = input;
-  const mayHaveRested = createRestRule(input);
+  const mayHaveRested = createRestRule(input.fixes, input.reportTimeoutTimesMs);
   const usableFixes = input.fixes.filter((fix) => fix.accuracyM <= MAX_FENCE_ACCURACY_M);
   const tracks = splitIntoTracks(removeOutliers(usableFixes, isGap), isGap, mayHaveRested);
-  // Unless its last fix was part of a trip, the tracker has rested until its last report.
   const lastTrack = tracks.at(-1) ?? [];
   const lastFix = lastTrack.at(-1);
-  const isResting = lastFix && mayHaveRested(lastFix, nowMs) && segmentTrack(lastTrack, isGap).at(-1)?.kind !== "trip";
+  const isResting = lastFix && mayHaveRested(lastFix, nowMs) && isAtRestAtEnd(lastTrack, lastSeenMs, isGap);
   if (isResting && lastSeenMs > lastFix.tsMs) lastTrack.push({ ...lastFix, tsMs: lastSeenMs });
   const segments = tracks.flatMap((track) => segmentTrack(track, isGap));
   return insertGaps(segments, input.fixes[0]?.tsMs ?? nowMs, isResting ? lastSeenMs : nowMs).filter(

@@ -10,7 +10,7 @@ export interface Stop {
 }
 
 export const STOP_RADIUS_M = 100;
-const MIN_STOP_MS = 5 * MINUTE_MS;
+export const MIN_STOP_MS = 5 * MINUTE_MS;
 /** Fixes within twice the radius count as jitter for this long after the last fix inside the radius. */
 const MAX_JITTER_MS = 2 * MINUTE_MS;
 
