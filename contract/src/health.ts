@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { idSchema, timeRangeSchema, timestampSchema } from "./primitives";
+import { historyRangeSchema } from "./history";
+import { idSchema, timestampSchema } from "./primitives";
 
 export const healthReadingSchema = z.object({
   deviceId: idSchema,
@@ -17,7 +18,7 @@ export const healthDaySchema = z.object({
 });
 export type HealthDay = z.infer<typeof healthDaySchema>;
 
-export const healthQuerySchema = timeRangeSchema.safeExtend({ timeZone: z.string().min(1).max(64) });
+export const healthQuerySchema = historyRangeSchema.safeExtend({ timeZone: z.string().min(1).max(64) });
 export type HealthQuery = z.infer<typeof healthQuerySchema>;
 
 export const healthSummarySchema = z.object({

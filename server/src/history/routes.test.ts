@@ -98,7 +98,27 @@ test("an expired fix is hidden before the purge has run", async () => {
   expect(await fetchRange("timeline", 0, DAY_MS)).toEqual({ segments: [] });
 });
 
+test.each(["13:00:00+01:00", "13:00:00%2B01:00", "17:30:00+0530", "04:00-08:00", "12:00Z", "12:00:00.000000Z"])(
+  "the range bound T%s is noon UTC",
+  async (time) => {
+    const date = new Date(nowMs - DAY_MS).toISOString().slice(0, 10);
+    await postHomeFixes(Date.parse(`${date}T12:00:00Z`));
+    const path = `/devices/${device.id}/fixes?from=${date}T${time}&to=${date}T${time}`;
+    expect((await owner.client.fetchJson("GET", path)).fixes).toHaveLength(1);
+  },
+);
+
+test.each(["2027-01-05", "2027-01-05T10:00:00", "2027-01-05 10:00"])(
+  "the ambiguous range bound %s gets a 400 that names the format",
+  async (from) => {
+    const path = `/devices/${device.id}/fixes?from=${from}&to=2027-01-09T00:00:00Z`;
+    const { body } = await owner.client.sendRequest("GET", path);
+    expect(body.fields).toEqual([{ field: "from", message: expect.stringContaining("a time and an offset") }]);
+  },
+);
+
 test.each([
+  ["fixes?from=2027-01-05T10:00:00+01:00&to=2027-01-05T10:00:00+02:00", "from"],
   [`fixes?${formatRangeQuery(1000, 0)}`, "from"],
   ["fixes?from=yesterday&to=2027-01-05T00:00:00Z", "from"],
   ["fixes?from=2027-01-05T00:00:00Z", "to"],

@@ -1,4 +1,4 @@
-import { DAY_MS, getDeviceStatus, MINUTE_MS, type Fix } from "@hereabouts/contract";
+import { DAY_MS, isGapDuration, MINUTE_MS, type Fix } from "@hereabouts/contract";
 import { z } from "zod";
 import { convertToTrackPoint, type Track, type TrackPoint } from "./track";
 
@@ -6,7 +6,6 @@ import { convertToTrackPoint, type Track, type TrackPoint } from "./track";
 export const MAX_FETCHED_POINT_COUNT = 400;
 const MAX_LIVE_POINT_COUNT = 300;
 const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
-const MIN_GAP_MS = 5 * MINUTE_MS;
 
 function roundTo(value: number, digitCount: number): number {
   return Number(value.toFixed(digitCount));
@@ -52,8 +51,7 @@ export function appendLiveFix(savedTrack: SavedTrack, fix: Fix, updateIntervalSe
   const tsMs = Date.parse(fix.ts);
   const previousTsMs = (savedTrack.livePoints.at(-1) ?? savedTrack.fetchedPoints.at(-1))?.tsMs ?? 0;
   if (tsMs <= previousTsMs) return savedTrack;
-  const status = getDeviceStatus({ lastFix: { ts: new Date(previousTsMs).toISOString() }, updateIntervalSec }, tsMs);
-  const point = convertToTrackPoint(fix, status !== "online" && tsMs - previousTsMs > MIN_GAP_MS);
+  const point = convertToTrackPoint(fix, isGapDuration(tsMs - previousTsMs, updateIntervalSec));
   const { livePoints } = savedTrack;
   // The limit is reached only while refreshes fail.
   const keptPoints = livePoints.length < MAX_LIVE_POINT_COUNT ? livePoints : halvePoints(livePoints);
