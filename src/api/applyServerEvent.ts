@@ -3,15 +3,16 @@ import { removeDevice, updateDeviceState, upsertDevice } from "@/stores/deviceSt
 import type { AlertEvent, CommandRequest, Fence, StreamEvent } from "@hereabouts/contract";
 import type { QueryKey } from "@tanstack/react-query";
 import { evictInaccessibleData } from "./evictInaccessibleData";
-import { queryClient, queryKeys, type AlertFeed } from "./queryClient";
+import { createAlertFeed, queryClient, queryKeys, type AlertFeed } from "./queryClient";
 
-function updateQueryData<Data>(queryKey: QueryKey, updateData: (data: Data) => Data): void {
-  const { fetchStatus, status } = queryClient.getQueryState(queryKey) ?? {};
-  // A response that is in flight can predate the event, and would overwrite it.
-  if (fetchStatus === "fetching" || status === "error") {
+/** Applies `updateData` to the query's data, or to `defaultData` if the query has none. */
+function updateQueryData<Data>(queryKey: QueryKey, updateData: (data: Data) => Data, defaultData?: Data): void {
+  const { data = defaultData, fetchStatus, status, isInvalidated } = queryClient.getQueryState<Data>(queryKey) ?? {};
+  // setQueryData marks the query as fresh, and a response that is in flight can predate the event.
+  if (fetchStatus === "fetching" || status !== "success" || isInvalidated) {
     void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
   }
-  queryClient.setQueryData<Data>(queryKey, (data) => data && updateData(data));
+  if (data) queryClient.setQueryData<Data>(queryKey, updateData(data));
 }
 
 /** Returns `items` with the item that has the id of `replacement` replaced, or null if there is none. */
@@ -59,6 +60,7 @@ export function applyServerEvent(event: StreamEvent): void {
       );
     case "alert":
       updateQueryData<AlertEvent>(queryKeys.getAlertKey(event.alert.id), () => event.alert);
-      return updateQueryData<AlertFeed>(queryKeys.alertFeed, (feed) => upsertAlert(feed, event.alert));
+      // An SOS must open its view even if every request for the feed has failed.
+      return updateQueryData(queryKeys.alertFeed, (feed) => upsertAlert(feed, event.alert), createAlertFeed([]));
   }
 }

@@ -1,7 +1,11 @@
-import { MINUTE_MS, type AlertPage } from "@hereabouts/contract";
+import { MINUTE_MS, type AlertEvent, type AlertPage } from "@hereabouts/contract";
 import { QueryClient, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 
 export type AlertFeed = InfiniteData<AlertPage, string | null>;
+
+export function createAlertFeed(alerts: AlertEvent[]): AlertFeed {
+  return { pages: [{ alerts, nextCursor: null }], pageParams: [null] };
+}
 
 export const queryKeys = {
   /** Fence[] of all devices. */

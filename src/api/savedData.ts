@@ -13,7 +13,7 @@ import {
 } from "@hereabouts/contract";
 import { z } from "zod";
 import { evictInaccessibleData } from "./evictInaccessibleData";
-import { queryClient, queryKeys, type AlertFeed } from "./queryClient";
+import { createAlertFeed, queryClient, queryKeys, type AlertFeed } from "./queryClient";
 
 /** Positions change several times a second with 50 devices; they are written at most once in this interval. */
 const POSITION_WRITE_DELAY_MS = SECOND_MS;
@@ -32,10 +32,7 @@ export async function restoreSavedData(): Promise<void> {
   useSessionStore.setState({ user });
   if (devices) replaceDevices(devices);
   if (fences) queryClient.setQueryData(queryKeys.fences, fences, { updatedAt: 0 });
-  if (alerts) {
-    const feed: AlertFeed = { pages: [{ alerts, nextCursor: null }], pageParams: [null] };
-    queryClient.setQueryData(queryKeys.alertFeed, feed, { updatedAt: 0 });
-  }
+  if (alerts) queryClient.setQueryData(queryKeys.alertFeed, createAlertFeed(alerts), { updatedAt: 0 });
   evictInaccessibleData();
 }
 

@@ -1,32 +1,16 @@
-import { hasErrorCode } from "@/lib/RequestError";
-import { runInBackground } from "@/lib/runInBackground";
 import type { TokenStorage } from "@/services/tokenStorage";
 import { useSessionStore } from "@/stores/sessionStore";
-import { SECOND_MS, type AuthResponse } from "@hereabouts/contract";
-import { sendRequestWithToken } from "./httpClient";
+import type { AuthResponse } from "@hereabouts/contract";
+import { addPendingLogout, resumePendingLogouts, startLogout } from "./pendingLogouts";
 import { clearSavedData, restoreSavedData } from "./savedData";
 
-export const SESSION_TOKEN_KEY = "sessionToken";
-/** The token of a session that has been signed out on this phone, but not yet on the server. */
-const PENDING_LOGOUT_TOKEN_KEY = "pendingLogoutToken";
-const LOGOUT_RETRY_DELAY_MS = 10 * SECOND_MS;
-
-/** Retries until the server has ended the session, because the phone receives its pushes until then. */
-async function sendLogout(tokenStorage: TokenStorage, token: string): Promise<void> {
-  const hasEnded = await sendRequestWithToken(token, { method: "POST", url: "/auth/logout", data: {} }).then(
-    () => true,
-    (error: unknown) => hasErrorCode(error, "UNAUTHENTICATED"),
-  );
-  if (hasEnded) return tokenStorage.removeItem(PENDING_LOGOUT_TOKEN_KEY);
-  setTimeout(() => runInBackground("Logout", sendLogout(tokenStorage, token)), LOGOUT_RETRY_DELAY_MS);
-}
+const SESSION_TOKEN_KEY = "sessionToken";
 
 /** Restores the stored session and its saved data without waiting for the network. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
-  const pendingLogoutToken = await tokenStorage.getItem(PENDING_LOGOUT_TOKEN_KEY);
-  if (pendingLogoutToken) runInBackground("Logout", sendLogout(tokenStorage, pendingLogoutToken));
+  const signedOutTokens = await resumePendingLogouts(tokenStorage);
   const token = await tokenStorage.getItem(SESSION_TOKEN_KEY);
-  if (token === null || token === pendingLogoutToken) return discardSession(tokenStorage);
+  if (token === null || signedOutTokens.includes(token)) return discardSession(tokenStorage);
   await restoreSavedData();
   useSessionStore.setState({ token });
 }
@@ -47,7 +31,7 @@ export async function discardSession(tokenStorage: TokenStorage): Promise<void> 
 export async function endSession(tokenStorage: TokenStorage): Promise<void> {
   const { token } = useSessionStore.getState();
   if (token === null) return;
-  await tokenStorage.setItem(PENDING_LOGOUT_TOKEN_KEY, token);
+  await addPendingLogout(tokenStorage, token);
   await discardSession(tokenStorage);
-  runInBackground("Logout", sendLogout(tokenStorage, token));
+  startLogout(tokenStorage, token);
 }

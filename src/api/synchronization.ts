@@ -14,17 +14,27 @@ import { openLiveStream } from "./liveStream";
 import { queryClient } from "./queryClient";
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
+const RETRY_DELAY_MS = 500;
 
 /** The device events since the newest device list request was sent; null when no request is in flight. */
 let eventsDuringRequest: StreamEvent[] | null = null;
+
+function fetchStoreData(): Promise<[DeviceList, User] | Error> {
+  return Promise.all([sendRequest<DeviceList>("GET", "/devices"), sendRequest<User>("GET", "/me")]).catch(
+    (error: Error) => error,
+  );
+}
 
 async function refreshStores(): Promise<void> {
   const events: StreamEvent[] = [];
   eventsDuringRequest = events;
   const previousUser = useSessionStore.getState().user;
-  const result = await Promise.all([sendRequest<DeviceList>("GET", "/devices"), sendRequest<User>("GET", "/me")]).catch(
-    (error: Error) => error,
-  );
+  let result = await fetchStoreData();
+  // A single failure, such as a request on a connection that the peer has closed, does not mean offline.
+  if (hasErrorCode(result, "NETWORK_ERROR", "UNAVAILABLE") && !useConnectionStore.getState().syncError) {
+    await new Promise<void>((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+    if (eventsDuringRequest === events) result = await fetchStoreData();
+  }
   if (eventsDuringRequest !== events) return;
   eventsDuringRequest = null;
   if (result instanceof Error) {
@@ -63,13 +73,21 @@ function pollData(): void {
   void refreshQueries(false);
 }
 
+function getEventDeviceId(event: StreamEvent): string | undefined {
+  if (event.type === "device") return event.device.id;
+  if (event.type === "fence") return event.fence.deviceId;
+  return event.type === "alert" ? event.alert.deviceId : undefined;
+}
+
 /** Applies a change that the server has committed: a stream event, or the result of a mutation. */
 export function applyChange(event: StreamEvent): void {
-  const isNewDevice = event.type === "device" && !(event.device.id in useDeviceStore.getState().devicesById);
+  const deviceId = getEventDeviceId(event);
+  const isUnknownDevice = deviceId !== undefined && !(deviceId in useDeviceStore.getState().devicesById);
   if (event.type.startsWith("device")) eventsDuringRequest?.push(event);
   applyServerEvent(event);
-  // A joined device already has fences and alerts, and a new connection has missed events.
-  if (isNewDevice || event.type === "ready") void synchronizeData();
+  // An unknown device was just joined, or was removed during a mutation. Responses in flight can contain a removed
+  // device's data, and a new connection has missed events.
+  if (isUnknownDevice || event.type === "deviceRemoved" || event.type === "ready") void synchronizeData();
 }
 
 /** Keeps the data of the session current until the returned function is called. */

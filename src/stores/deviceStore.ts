@@ -21,10 +21,19 @@ export function replaceDevices(devices: Device[]): void {
   }));
 }
 
+/** Returns `device` with the DeviceState of `storedDevice` if that is newer. On the server both times only increase. */
+function mergeNewerState(device: Device, storedDevice: Device): Device {
+  const { lastFix, lastFixId, lastSeenAt, batteryPct, firmware } = storedDevice;
+  const isOutdated = (device.lastSeenAt ?? "") < (lastSeenAt ?? "") || (device.lastFix?.ts ?? "") < (lastFix?.ts ?? "");
+  return isOutdated ? { ...device, lastFix, lastFixId, lastSeenAt, batteryPct, firmware } : device;
+}
+
+/** Responses and stream events arrive in any order, so an older DeviceState never replaces a newer one. */
 export function upsertDevice(device: Device): void {
-  useDeviceStore.setState(({ devicesById }) => ({
-    devicesById: { ...devicesById, [device.id]: replaceEqualDeep(devicesById[device.id], device) },
-  }));
+  const { devicesById } = useDeviceStore.getState();
+  const storedDevice = devicesById[device.id] ?? device;
+  const mergedDevice = replaceEqualDeep(storedDevice, mergeNewerState(device, storedDevice));
+  useDeviceStore.setState({ devicesById: { ...devicesById, [device.id]: mergedDevice } });
 }
 
 export function updateDeviceState(deviceId: string, state: DeviceState): void {

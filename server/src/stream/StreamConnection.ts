@@ -4,7 +4,7 @@ import type { Socket } from "node:net";
 import type { Session } from "../accounts/sessions";
 import type { StateMessage } from "./StateMessage";
 
-/** A client signs out on `unauthenticated` and reconnects on every other code. */
+/** `unauthenticated` means that the session has ended. Every other code is transient. */
 export const CLOSE_CODES = {
   goingAway: 1001,
   policyViolation: 1008,
