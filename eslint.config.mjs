@@ -1,5 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import { readdirSync } from "node:fs";
 import typescriptEslint from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
@@ -18,6 +19,14 @@ const FEATURES = [
   "settings",
 ];
 
+for (const entry of readdirSync(`${import.meta.dirname}/src/features`, { withFileTypes: true })) {
+  if (entry.isDirectory() && !FEATURES.includes(entry.name)) {
+    throw new Error(`src/features/${entry.name} is missing from FEATURES in eslint.config.mjs`);
+  }
+}
+
+const ENTRY_FILES = ["index.ts", "app.config.ts"];
+
 /** Groups of directories, lowest first. A directory may import only its own group and the groups before it. */
 const APP_LAYERS = [
   ["contract"],
@@ -25,15 +34,16 @@ const APP_LAYERS = [
   ["src/api", "src/ui"],
   ...FEATURES.map((feature) => [`src/features/${feature}`]),
   ["app"],
+  ENTRY_FILES,
 ];
 
 const IMPORT_ZONES = [
   ...APP_LAYERS.slice(0, -1).map((target, index) => ({ target, from: APP_LAYERS.slice(index + 1).flat() })),
-  { target: ["index.ts", "app", "src", "contract"], from: ["server", "gateway"] },
-  { target: "server", from: ["gateway", "app", "src"] },
-  { target: "gateway", from: ["server", "app", "src"] },
+  { target: [...ENTRY_FILES, "app", "src", "contract"], from: ["server", "gateway"] },
+  { target: "server", from: [...ENTRY_FILES, "gateway", "app", "src"] },
+  { target: "gateway", from: [...ENTRY_FILES, "server", "app", "src"] },
   {
-    target: ["index.ts", "app", "src", "contract", "server", "gateway"],
+    target: [...ENTRY_FILES, "app", "src", "contract", "server", "gateway"],
     from: "dev",
     message: "Only tests import dev/.",
   },
