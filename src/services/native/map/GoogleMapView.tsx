@@ -2,20 +2,36 @@ import { MAP_COLORS } from "@/services/mapColors";
 import { MAP_FIT_MARGIN, type MapViewProps } from "@/services/mapComponents";
 import { useMapCamera, type MapSize } from "@/services/useMapCamera";
 import { useTheme } from "@/theme";
+import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import MapView, { PROVIDER_GOOGLE } from "react-native-maps";
 import { convertFromLatLng, convertToLatLng, convertToRegion, getDiagonalPoints } from "./coordinates";
 import { createMapStyle } from "./mapStyle";
 
 const EDGE_PADDING = { top: MAP_FIT_MARGIN, right: MAP_FIT_MARGIN, bottom: MAP_FIT_MARGIN, left: MAP_FIT_MARGIN };
 
+/**
+ * Returns the key of the native map, which on Android changes whenever the screen regains focus. Android detaches a
+ * hidden screen. A reattached map has lost the camera commands sent meanwhile, and draws no markers if it was detached
+ * before mapReady, as it can be when an SOS push starts the app.
+ */
+function useMapKey(): number {
+  const isFocused = useIsFocused();
+  const [state, setState] = useState({ isFocused, focusCount: 0 });
+  if (state.isFocused !== isFocused) setState({ isFocused, focusCount: state.focusCount + Number(isFocused) });
+  return Platform.OS === "android" ? state.focusCount : 0;
+}
+
 export function GoogleMapView(props: MapViewProps): ReactNode {
   const { accessibilityLabel, initialBounds, padding, isInteractive = true, onPress, children } = props;
   const colors = MAP_COLORS[useTheme().scheme];
   const mapRef = useRef<MapView>(null);
-  const [initialRegion] = useState(() => convertToRegion(initialBounds));
-  const [isReady, setIsReady] = useState(false);
+  const mapKey = useMapKey();
+  // A native map reads initialRegion only once. Later values are for its replacement.
+  const [initialRegion, setInitialRegion] = useState(() => convertToRegion(initialBounds));
+  const [readyMapKey, setReadyMapKey] = useState<number | null>(null);
+  const isReady = readyMapKey === mapKey;
   const [size, setSize] = useState<MapSize | null>(null);
 
   const reportGesture = useMapCamera(props, {
@@ -29,11 +45,11 @@ export function GoogleMapView(props: MapViewProps): ReactNode {
 
   return (
     <MapView
+      key={mapKey}
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={accessibilityLabel}
       initialRegion={initialRegion}
-      // Android dereferences its map when the padding changes, and has none before mapReady.
       mapPadding={isReady ? { top: 0, right: 0, bottom: 0, left: 0, ...padding } : undefined}
       // Android reads userInterfaceStyle only at creation, so the style alone provides the dark map.
       userInterfaceStyle="light"
@@ -46,10 +62,15 @@ export function GoogleMapView(props: MapViewProps): ReactNode {
       showsIndoors={false}
       poiClickEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyMapKey(mapKey)}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) reportGesture();
+      }}
+      onRegionChangeComplete={(region) => {
+        // longitudeDelta is negative for a region that crosses longitude 180.
+        if (Platform.OS === "android")
+          setInitialRegion({ ...region, longitudeDelta: (region.longitudeDelta + 360) % 360 });
       }}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles to the map.

@@ -1,5 +1,7 @@
 import type { MapHandle } from "@/services/mapComponents";
 import { darkTheme, ThemeContext } from "@/theme";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { PixelRatio, Platform, Text } from "react-native";
@@ -10,6 +12,24 @@ import { MAP_COLORS } from "../../mapColors";
 const { MapView, MapMarker, MapCircle, MapPolyline } = googleMapComponents;
 const FIJI_BOUNDS = { south: -18, north: -16, west: 178, east: 182 };
 const ORIGIN = { lat: -17, lng: 179 };
+
+const Tabs = createBottomTabNavigator();
+const navigationRef = createNavigationContainerRef();
+
+function MapTab({ children }) {
+  return (
+    <NavigationContainer ref={navigationRef}>
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={() => null}>
+        <Tabs.Screen name="Map">{() => children}</Tabs.Screen>
+        <Tabs.Screen name="Alerts">{() => null}</Tabs.Screen>
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function selectTab(name) {
+  act(() => navigationRef.navigate(name));
+}
 
 function createMap(props = {}, children = null) {
   return (
@@ -44,11 +64,15 @@ function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-function renderReadyMap(element) {
-  render(element);
+function emitReadyEvents() {
   emitEvent("Map", "onLayout", { layout: { width: 390, height: 844 } });
   emitEvent("Map", "onMapReady");
   advanceTime(1000);
+}
+
+function renderReadyMap(element) {
+  render(element, { wrapper: MapTab });
+  emitReadyEvents();
 }
 
 function getProps(component) {
@@ -64,7 +88,7 @@ beforeEach(() => {
 
 test("a view requested early is fitted after mapReady and layout, across longitude 180", () => {
   const ref = createRef<MapHandle>();
-  render(createMap({ ref }));
+  render(createMap({ ref }), { wrapper: MapTab });
   ref.current.fitBounds({ south: 0, north: 4, west: 179, east: 183 });
   emitEvent("Map", "onMapReady");
   advanceTime(100);
@@ -91,6 +115,33 @@ test("a change of padding restores the requested view until a gesture moves the 
   expect(onUserPan).toHaveBeenCalledTimes(1);
   expect(screen.getByLabelText("Map").props.mapPadding).toEqual({ top: 50, right: 0, bottom: 200, left: 0 });
 });
+
+if (Platform.OS === "android") {
+  test("a view requested while the screen is hidden is fitted on a new native map", () => {
+    const ref = createRef<MapHandle>();
+    renderReadyMap(createMap({ ref }, createMarker()));
+    const detachedMap = screen.UNSAFE_getByType(NativeMapView).instance;
+    selectTab("Alerts");
+    ref.current.fitBounds({ south: 10, north: 11, west: 20, east: 21 });
+    selectTab("Map");
+    emitReadyEvents();
+    expect(fitToCoordinates.mock.contexts.at(-1) === detachedMap).toBe(false);
+    expect(fitToCoordinates.mock.lastCall[0][0]).toEqual({ latitude: 10, longitude: 20 });
+    expect(screen.getByLabelText("Rosa")).toBeOnTheScreen();
+  });
+
+  test("the new native map starts at the region that a gesture chose", () => {
+    const region = { latitude: 1, longitude: 2, latitudeDelta: 0.5, longitudeDelta: 0.5 };
+    renderReadyMap(createMap());
+    emitEvent("Map", "onRegionChangeStart", { isGesture: true });
+    emitEvent("Map", "onRegionChangeComplete", { isGesture: true, region });
+    selectTab("Alerts");
+    selectTab("Map");
+    emitReadyEvents();
+    expect(getProps(NativeMapView).initialRegion).toEqual(region);
+    expect(fitToCoordinates).toHaveBeenCalledTimes(1);
+  });
+}
 
 test("the map uses Google's provider with the theme's style", () => {
   renderReadyMap(<ThemeContext value={darkTheme}>{createMap()}</ThemeContext>);
