@@ -2,7 +2,7 @@ import { createStyleHook, radii, sizes, spacing } from "@/theme";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -47,6 +47,8 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, "isOpen">): R
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 200 })), [offset]);
+  // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))

@@ -1,7 +1,10 @@
 import { sizes, useTheme } from "@/theme";
 import NativeSlider from "@react-native-community/slider";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+/** The number of screen reader swipes that cross the whole range, unless `step` is larger. */
+const MAX_ADJUSTMENT_COUNT = 50;
 
 interface SliderProps {
   accessibilityLabel: string;
@@ -10,7 +13,7 @@ interface SliderProps {
   value: number;
   minimumValue: number;
   maximumValue: number;
-  step?: number;
+  step: number;
   onValueChange: (value: number) => void;
   onSlidingStart?: () => void;
   isDisabled?: boolean;
@@ -18,21 +21,39 @@ interface SliderProps {
 
 export function Slider({ accessibilityLabel, valueText, isDisabled, ...props }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  const { value, minimumValue, maximumValue, step, onValueChange } = props;
+  const adjustValue = (direction: number): void => {
+    if (isDisabled) return;
+    const increment = step * Math.ceil((maximumValue - minimumValue) / step / MAX_ADJUSTMENT_COUNT);
+    onValueChange(Math.max(minimumValue, Math.min(maximumValue, value + direction * increment)));
+  };
+  // Only View translates aria-* props for the phone's screen reader; the native slider ignores them.
   return (
-    <NativeSlider
-      {...props}
+    <View
+      accessible
+      // iOS does not derive the adjustable trait from role="slider".
+      accessibilityRole="adjustable"
       aria-label={accessibilityLabel}
-      aria-valuemin={Math.round(props.minimumValue)}
-      aria-valuemax={Math.round(props.maximumValue)}
-      aria-valuenow={Math.round(props.value)}
+      aria-disabled={isDisabled}
+      aria-valuemin={Math.round(minimumValue)}
+      aria-valuemax={Math.round(maximumValue)}
+      aria-valuenow={Math.round(value)}
       aria-valuetext={valueText}
-      disabled={isDisabled}
-      tapToSeek
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={colors.accent}
-      style={styles.slider}
-    />
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName === "increment" ? 1 : -1)}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          {...props}
+          disabled={isDisabled}
+          tapToSeek
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={colors.accent}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 
