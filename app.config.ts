@@ -1,26 +1,31 @@
 import type { ExpoConfig } from "expo/config";
-import { withAndroidManifest, withInfoPlist } from "expo/config-plugins";
+import { withDangerousMod, type ModPlatform } from "expo/config-plugins";
 
 const BRAND_COLOR = "#111113";
-const LOCAL_API_URL = "http://localhost:3000";
 
 const settings = process.env as Record<string, string | undefined>;
 
-function getApiUrl(): string {
-  const apiUrl = settings.API_URL;
-  if (settings.NODE_ENV === "production" && !apiUrl?.startsWith("https://")) {
-    throw new Error(`API_URL must be an https:// URL in a release build, received ${apiUrl ?? "no value"}`);
-  }
-  return apiUrl || LOCAL_API_URL;
+function getApiUrl(): string | undefined {
+  const { API_URL: text, NODE_ENV: mode } = settings;
+  // `expo export` writes only JavaScript, without the address. A native release build runs `expo export:embed`.
+  const isRelease = mode === "production" && process.argv[2] !== "export";
+  if (!text && !isRelease) return undefined;
+  const apiUrl = text && URL.canParse(text) ? new URL(text).href : "";
+  if (apiUrl.startsWith("https://") || (apiUrl.startsWith("http://") && !isRelease)) return apiUrl;
+  const expectedFormat = isRelease ? "an https:// URL in a release build" : "an http:// or https:// URL";
+  throw new Error(`API_URL must be ${expectedFormat}, received ${text || "no value"}`);
 }
 
-/** Returns a config plugin action that stops the native project's generation when a setting is missing. */
-function requireSettings(...names: string[]): <Config>(config: Config) => Config {
-  return (config) => {
-    const missingNames = names.filter((name) => !settings[name]);
-    if (missingNames.length > 0) throw new Error(`A native build requires ${missingNames.join(" and ")}`);
-    return config;
-  };
+/** Stops the generation of the native project when a setting is missing. Introspection skips this kind of mod. */
+function withRequiredSettings(config: ExpoConfig, platform: ModPlatform): ExpoConfig {
+  const missingNames = ["API_URL", `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`].filter((name) => !settings[name]);
+  return withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      if (missingNames.length > 0) throw new Error(`A native build requires ${missingNames.join(" and ")}`);
+      return modConfig;
+    },
+  ]);
 }
 
 const bundleId = settings.BUNDLE_ID || "app.hereabouts";
@@ -54,6 +59,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "WRITE_CONTACTS",
       "SYSTEM_ALERT_WINDOW",
+      "RECEIVE_BOOT_COMPLETED",
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",
     ].map((name) => `android.permission.${name}`),
@@ -99,13 +105,11 @@ const config: ExpoConfig = {
       },
     ],
     "@react-native-community/datetimepicker",
-    "expo-localization",
+    // The texts are English. A right-to-left system language would mirror the charts' labels, but not their plots.
+    ["expo-localization", { supportsRTL: false }],
   ],
   experiments: { reactCompiler: true },
   extra: { apiUrl: getApiUrl() },
 };
 
-export default withInfoPlist(
-  withAndroidManifest(config, requireSettings("API_URL", "GOOGLE_MAPS_ANDROID_API_KEY")),
-  requireSettings("API_URL", "GOOGLE_MAPS_IOS_API_KEY"),
-);
+export default withRequiredSettings(withRequiredSettings(config, "android"), "ios");
