@@ -6,7 +6,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 const CHECK_INTERVAL_MS = 2 * SECOND_MS;
-const PROBE_TIMEOUT_MS = 5 * SECOND_MS;
+const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 const BACKEND_FILTER = "FROM pg_stat_activity WHERE application_name = ANY($1)";
 
 class MonitoredConnection {
