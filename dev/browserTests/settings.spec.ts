@@ -38,6 +38,11 @@ test("a switch stops the pushes of its type, shows a failed save, and is disable
   await expect(getSwitch(page, "Falls")).not.toBeChecked();
   await expect(page.getByRole("switch", { disabled: true })).toHaveCount(6);
   await checkScreen(page, "settings-offline");
+  await getButton(page, "Delete my account and data").click();
+  await expect(getText(page, "Deleting needs a connection")).toBeVisible();
+  await checkScreen(page, "delete-account-offline");
+  await setAirplaneMode(page, false);
+  await expect(getText(page, "1 device is removed")).toBeVisible();
 });
 
 test("the appearance survives a restart, and Privacy and About open", async ({ page, backend }) => {
@@ -77,6 +82,26 @@ test("field case 11: a phone receives no push for the account that signed out", 
   await postReport(backend, secondDevice, { alarms: ["sos"] });
   await expect(getNotification(page, "pressed the SOS button")).toHaveText([/Leo/]);
   expect(getDevicePushes(backend, firstDevice)).toEqual([]);
+});
+
+test("account deletion needs its summary, and Retry needs the confirmation text", async ({ page, backend }) => {
+  await openApp(page, await createTestUser(backend));
+  await openTab(page, "Settings");
+  const deleteButton = getButton(page, "Delete my account and data");
+  await page.route("**/me/deletion-summary", (route) => route.abort());
+  await deleteButton.click();
+  await fillFields(page, { "Type DELETE to confirm": "DELETE" });
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await expect(deleteButton).toBeDisabled();
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
+
+  await page.route("**/me", (route) => (route.request().method() === "DELETE" ? route.abort() : route.continue()));
+  await deleteButton.click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await checkScreen(page, "delete-account-error");
+  await fillFields(page, { "Type DELETE to confirm": "" });
+  await expect(getButton(page, "Retry")).toBeHidden();
 });
 
 test("acceptance check 11: account deletion", async ({ page, backend }) => {

@@ -1,6 +1,6 @@
 import { useIsOffline } from "@/stores/connectionStore";
 import { useSessionStore } from "@/stores/sessionStore";
-import { Button, ErrorNotice, Screen, Skeleton, TextField } from "@/ui";
+import { Button, EmptyState, ErrorNotice, Screen, Skeleton, TextField } from "@/ui";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DeletionConsequences } from "./components/DeletionConsequences";
@@ -13,14 +13,26 @@ export function DeleteAccountScreen(): ReactNode {
   const summary = useDeletionSummary();
   const deletion = useAccountDeletion();
   const [confirmationText, setConfirmationText] = useState("");
-  const canDelete = summary.isSuccess && !isOffline && confirmationText.trim() === t("settings.deletion.keyword");
+  const isConfirmed = confirmationText.trim() === t("settings.deletion.keyword");
+
+  if (isOffline && !summary.data) {
+    return (
+      <Screen title={t("settings.deletion.title")} overline={email}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t("settings.deletion.offline.title")}
+          message={t("settings.deletion.offline.message")}
+        />
+      </Screen>
+    );
+  }
   const footer = (
     <>
-      <ErrorNotice error={deletion.error} onRetry={deletion.mutate} />
+      {isConfirmed && <ErrorNotice error={deletion.error} onRetry={deletion.mutate} />}
       <Button
         variant="danger"
         label={t("settings.deletion.action")}
-        isDisabled={!canDelete}
+        isDisabled={!isConfirmed || !summary.isSuccess || isOffline}
         isLoading={deletion.isPending}
         onPress={deletion.mutate}
       />

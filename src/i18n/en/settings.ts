@@ -97,6 +97,7 @@ export const settings = {
   deletion: {
     action: "Delete my account and data",
     title: "Delete account",
+    offline: { title: "Deleting needs a connection", message: "You can continue as soon as you are back online." },
     warning: "This cannot be undone",
     account: {
       title: "Your account is erased",
