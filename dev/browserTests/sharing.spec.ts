@@ -135,6 +135,8 @@ test("an invite link survives registration, a pasted link joins, and the member 
 
   await pasteText("See you on Sunday");
   await expect(getText(page, /There is no invite code to paste/)).toBeVisible();
+  await pasteText("Hi, the code for Rosa is BBBB3333. See you Thursday!");
+  await expect(codeField).toHaveValue("BBBB3333");
   await pasteText(`Open hereabouts://join/${invite.code}.`);
   await expect(codeField).toHaveValue(invite.code);
   await getButton(page, "Join").click();
@@ -177,7 +179,8 @@ test("the owner revokes an invite, changes a role and revokes a member, whose ap
   await expect(getButton(secondPage, /^Update frequency/)).toBeVisible();
   await checkScreen(page, "member");
   await getButton(page, "Revoke access").click();
-  await expect(getText(page, /will stop seeing this device/)).toBeVisible();
+  await expect(getText(page, /will stop seeing this device.*SOS contact/)).toBeVisible();
+  await checkScreen(page, "member-revocation");
   await getButton(page, "Revoke access").click();
   await expect(getText(secondPage, "This device is no longer available")).toBeVisible();
   await expect.poll(readMemberStorage).not.toContain(device.id);
@@ -185,4 +188,9 @@ test("the owner revokes an invite, changes a role and revokes a member, whose ap
 
   await setAirplaneMode(page, true);
   await expect(getButton(page, "Invite")).toBeDisabled();
+  await openSharing(page, owner);
+  await expect(getText(page, "Sharing needs a connection")).toBeVisible();
+  await checkScreen(page, "sharing-offline");
+  await setAirplaneMode(page, false);
+  await expect(getButton(page, "Invite")).toBeEnabled();
 });

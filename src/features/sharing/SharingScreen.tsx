@@ -1,7 +1,7 @@
 import { DeviceGuard } from "@/features/devices/components/DeviceGuard";
 import type { ScreenProps } from "@/lib/navigation";
 import { useIsOffline } from "@/stores/connectionStore";
-import { Button, ErrorNotice, Inline, Notice, Row, RowGroup, Screen, Skeleton, Text } from "@/ui";
+import { Button, EmptyState, ErrorNotice, Inline, Notice, Row, RowGroup, Screen, Skeleton, Text } from "@/ui";
 import type { Device } from "@hereabouts/contract";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +24,17 @@ function DeviceSharing({ device }: { device: Device }): ReactNode {
   const [selection, setSelection] = useState<{ code: string | null }>();
   const selectedInvite = invites.find(({ code }) => code === selection?.code);
 
+  if (isOffline && !data) {
+    return (
+      <Screen title={t("sharing.title")} overline={device.name}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t("sharing.offline.title")}
+          message={t("sharing.offline.message")}
+        />
+      </Screen>
+    );
+  }
   const footer = isOwner ? (
     <Button
       icon="person-add-outline"
@@ -38,7 +49,7 @@ function DeviceSharing({ device }: { device: Device }): ReactNode {
     <Screen title={t("sharing.title")} overline={device.name} footer={footer}>
       <Text color="secondaryText">{t("sharing.message")}</Text>
       {isPending && <Skeleton />}
-      {!(isOffline && data) && <ErrorNotice error={error} onRetry={() => void refetch()} />}
+      {!isOffline && <ErrorNotice error={error} onRetry={() => void refetch()} />}
       {members.length > 0 && (
         <RowGroup label={t("sharing.members.title")}>
           {members.map((member) => (

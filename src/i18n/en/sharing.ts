@@ -2,6 +2,7 @@ export const sharing = {
   title: "Sharing",
   message: "Everyone here sees this device's position, history and health, and gets its alerts.",
   ownerOnly: "Only the owner can invite or remove people.",
+  offline: { title: "Sharing needs a connection", message: "The members will load as soon as you are back online." },
   roleDescriptions: {
     viewer: "Sees everything, gets alerts and can call",
     manager: "Can also change settings, fences and SOS contacts",
@@ -12,7 +13,8 @@ export const sharing = {
     manage: "Manage member",
     revoke: "Revoke access",
     revokeTitle: "Revoke access?",
-    revokeMessage: "{{email}} will stop seeing this device at once, and will no longer get its alerts.",
+    revokeMessage:
+      "{{email}} will stop seeing this device at once, and will no longer get its alerts. If their number is an SOS contact, remove it there too.",
   },
   invites: {
     title: "Open invites",
