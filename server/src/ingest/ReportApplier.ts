@@ -1,5 +1,5 @@
 import type { Alarm, AlertType } from "@hereabouts/contract";
-import { evaluateFence, isUsableFix } from "../fences/evaluateFence";
+import { evaluateFence, isUsableFix, type FencePosition } from "../fences/evaluateFence";
 import type { BatchChanges } from "./batchChanges";
 import type { DeviceSnapshot, FenceSnapshot } from "./deviceSnapshots";
 import { evaluateAlarm, type AlarmHistory } from "./evaluateAlarm";
@@ -14,9 +14,15 @@ function isNewer(timeMs: number, previousTimeMs: number | null | undefined): boo
   return timeMs > (previousTimeMs ?? -Infinity);
 }
 
+function isSamePosition(first: FencePosition, second: FencePosition): boolean {
+  return first.lat === second.lat && first.lng === second.lng && first.accuracyM === second.accuracyM;
+}
+
 /** Runs the rules over the reports of one device, without I/O: updates `device` and appends to `changes`. */
 export class ReportApplier {
   private healthTsMs: number | null = null;
+  /** The distinct fixes that share the time of the fix being applied, in order of arrival. */
+  private simultaneousFixes: TimedFix[] = [];
 
   constructor(
     private readonly device: DeviceSnapshot,
@@ -28,7 +34,7 @@ export class ReportApplier {
   applyReports(reports: ParsedReport[]): void {
     for (const report of reports.toSorted((left, right) => left.time.tsMs - right.time.tsMs)) {
       const { time, batteryPct, firmware } = report;
-      const fix = report.fix && { tsMs: getValueTimeMs(time, this.device.lastFix?.tsMs), ...report.fix };
+      const fix = report.fix && this.assignFixTime(report.fix, time);
       this.applyArrival(time);
       if (fix) this.applyFix(fix);
       if (batteryPct !== undefined) this.applyBattery(batteryPct, time);
@@ -37,6 +43,18 @@ export class ReportApplier {
       if (fix) this.applyFences(fix, time);
       for (const alarm of report.alarms) this.applyAlarm(alarm, time, fix);
     }
+  }
+
+  /** Distinct fixes with the same time are dated 1 ms apart, so that each counts. A repeated one keeps its time. */
+  private assignFixTime(values: Omit<TimedFix, "tsMs">, time: ReportTime): TimedFix {
+    const { lastFix } = this.device;
+    const tsMs = getValueTimeMs(time, lastFix?.tsMs);
+    if (this.simultaneousFixes[0]?.tsMs !== tsMs) this.simultaneousFixes = lastFix?.tsMs === tsMs ? [lastFix] : [];
+    const repeatedFix = this.simultaneousFixes.find((fix) => isSamePosition(fix, values));
+    if (repeatedFix) return repeatedFix;
+    const fix = { tsMs: tsMs + this.simultaneousFixes.length, ...values };
+    this.simultaneousFixes.push(fix);
+    return fix;
   }
 
   private applyArrival({ receivedAtMs }: ReportTime): void {

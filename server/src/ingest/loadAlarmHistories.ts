@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { Database } from "../database/connection";
 import { queryJsonRows, selectEpochMs, buildInputTable } from "./bulkSql";
 import type { DeviceSnapshot } from "./deviceSnapshots";
-import { SOS_ENDED_WINDOW_MS, type AlarmHistory } from "./evaluateAlarm";
+import { getSosEndedWindow, type AlarmHistory } from "./evaluateAlarm";
 import type { ParsedReport } from "./parseReport";
 
 /** Returns, by device id, the stored alarms that can affect the alarms in `reportsByDevice`. */
@@ -17,8 +17,8 @@ export async function loadAlarmHistories(
   if (alarmReports.length === 0) return new Map();
   const input = buildInputTable(alarmReports, {
     id: ["uuid", (report) => report.deviceId],
-    ts: ["timeMs", (report) => report.time.tsMs],
-    window_start: ["timeMs", (report) => report.time.tsMs - SOS_ENDED_WINDOW_MS],
+    window_start: ["timeMs", (report) => getSosEndedWindow(report.time).startMs],
+    window_end: ["timeMs", (report) => getSosEndedWindow(report.time).endMs],
     reported_ts_ms: ["number", (report) => report.time.reportedTsMs],
   });
   const rows = await queryJsonRows(
@@ -34,7 +34,7 @@ export async function loadAlarmHistories(
           WHERE device_id = device.id AND type = 'sos' AND ts BETWEEN window_start AND window_end
         ) AS "sosTimesMs"
       FROM (
-        SELECT id, min(window_start) AS window_start, max(ts) AS window_end, array_agg(reported_ts_ms) AS reported_times_ms
+        SELECT id, min(window_start) AS window_start, max(window_end) AS window_end, array_agg(reported_ts_ms) AS reported_times_ms
         FROM ${input} GROUP BY id
       ) AS device`,
   );

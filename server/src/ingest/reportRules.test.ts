@@ -108,6 +108,36 @@ describe("values", () => {
     expect(await scenario.listAlertTypes()).toEqual(["lowBattery"]);
   });
 
+  describe.each(["ts", "receivedAt"])("different fixes with the same %s", (timeField) => {
+    test.each([[[[50, 100, 400]]], [[[50], [100, 400]]], [[[50, 50], [400]]]])(
+      "count in order of arrival, and once, in the batches %j",
+      async (batches) => {
+        await scenario.createFence();
+        const createReport = (distanceM) => ({
+          [timeField]: scenario.getTimestamp(),
+          fix: createFixAtDistance(distanceM),
+        });
+        for (const distancesM of [...batches, ...batches, batches.flat()]) {
+          await scenario.postBatch(...distancesM.map(createReport));
+        }
+        expect(await scenario.listAlertTypes()).toEqual(["fenceExit"]);
+        expect(await scenario.getDevice()).toMatchObject({ lastFix: createFixAtDistance(400) });
+        expect(await scenario.listFixTimes()).toHaveLength(new Set(batches.flat()).size);
+      },
+    );
+  });
+
+  test.each([[[]], [["ts"]], [["receivedAt"]]])(
+    "battery 25, 18, 17, 19 with the same %j raises one alert",
+    async (timeFields) => {
+      const times = Object.fromEntries(timeFields.map((field) => [field, scenario.getTimestamp()]));
+      const reports = [25, 18, 17, 19].map((batteryPct) => ({ ...times, batteryPct }));
+      await scenario.postBatch(...reports);
+      await scenario.postReports(...reports);
+      expect(await scenario.listAlerts()).toMatchObject([{ type: "lowBattery", batteryPct: 18 }]);
+    },
+  );
+
   test("undated reports in one request are all stored, in order", async () => {
     const lastFix = createFixAtDistance(900);
     await scenario.postBatch({ fix, stepDelta: 10 }, { fix: lastFix, stepDelta: 20 });
@@ -200,6 +230,11 @@ describe("alarms", () => {
       { type: "sos", ts: reports[0].ts },
       { type: "sos", ts: reports[2].ts },
     ]);
+  });
+
+  test("an undated sosEnded raises no second SOS after one from a tracker whose clock is ahead", async () => {
+    await scenario.postReports({ ts: scenario.getTimestamp(3), alarms: ["sos"] }, { alarms: ["sosEnded"] });
+    expect(await scenario.listAlertTypes()).toEqual(["sos"]);
   });
 });
 
