@@ -20,6 +20,11 @@ afterEach(async () => {
 const startReplica = () =>
   startTestServer({ databaseUrl: database.url, clock: server.clock, pushSender: server.pushSender });
 
+async function applyInterval(value) {
+  const { id } = await owner.client.fetchJson("POST", `/devices/${device.id}/commands`, { kind: "setInterval", value });
+  await server.gateway.fetchJson("POST", `/gateway/commands/${id}/result`, { state: "applied" });
+}
+
 async function expectTimeoutAfter(durationMs) {
   const previousAlerts = await fetchAlerts(server, owner);
   await server.advanceClock(durationMs - 1);
@@ -62,13 +67,17 @@ test("the next report re-arms the alert, which names no fence when the device is
 });
 
 test("the timeout is 3 hours at an interval of 60 minutes", async () => {
-  const command = await owner.client.fetchJson("POST", `/devices/${device.id}/commands`, {
-    kind: "setInterval",
-    value: 3600,
-  });
-  await server.gateway.fetchJson("POST", `/gateway/commands/${command.id}/result`, { state: "applied" });
+  await applyInterval(3600);
   await postReportAndWait(server, device);
   await expectTimeoutAfter(3 * HOUR_MS);
+});
+
+test("the timeout of a shortened interval starts at the change", async () => {
+  await applyInterval(3600);
+  await postReportAndWait(server, device);
+  await server.advanceClock(50 * MINUTE_MS);
+  await applyInterval(60);
+  await expectTimeoutAfter(30 * MINUTE_MS);
 });
 
 test("a night of heartbeats raises nothing", async () => {

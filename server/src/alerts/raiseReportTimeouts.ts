@@ -32,6 +32,11 @@ async function raiseIntervalTimeouts(
           SELECT device_id FROM device_states JOIN devices ON devices.id = device_id
           WHERE is_report_timeout_armed AND last_seen_at <= ${filter.maxLastSeenAt}
             AND update_interval_sec = ${filter.updateIntervalSec} AND removed_at IS NULL
+            -- The time before a confirmed change of interval does not count towards the new timeout.
+            AND NOT EXISTS (
+              SELECT FROM commands WHERE commands.device_id = devices.id
+                AND kind = 'setInterval' AND state = 'applied' AND commands.created_at > ${filter.maxLastSeenAt}
+            )
           LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE OF device_states SKIP LOCKED
         ))
         RETURNING device_id, last_seen_at, battery_pct,
