@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@hereabouts/contract";
+import { isPinnedAlert, MINUTE_MS } from "@hereabouts/contract";
 import { TrackerSimulator } from "../src/simulator/TrackerSimulator";
 import { fetchAlerts } from "../src/testing/alertFixtures";
 import {
@@ -126,6 +126,20 @@ test("field case 12: a tapped push opens the SOS view once, and Call works witho
   await expect(getHeading(page, "SOS")).toBeHidden();
 });
 
+test("a tapped low-battery push opens the Map below an open SOS view", async ({ page, backend }) => {
+  const { owner, device } = await createOwnedDevice(backend);
+  await postReport(backend, device, { alarms: ["sos"], fix: createFixAtDistance(0) });
+  await openApp(page, owner);
+  await waitForPushRegistration(owner);
+  await expect(getHeading(page, "SOS")).toBeVisible();
+  await postReport(backend, device, { batteryPct: 10 });
+  await getNotification(page, "low battery").click();
+  await getButton(page, "Acknowledge").click();
+  await expect(getText(page, "You are responding")).toBeVisible();
+  await getButton(page, "Close").click();
+  await expect(getHeading(page, "Rosa has a low battery")).toBeVisible();
+});
+
 test.describe("without pushes", () => {
   test.use({ pushPermission: "denied" });
 
@@ -162,6 +176,36 @@ test.describe("without pushes", () => {
     await expect(getButton(page, "Call device")).toBeEnabled();
     await expect(getButton(page, "Open in maps")).toBeEnabled();
     await checkScreen(page, "sos-offline");
+  });
+
+  test("one acknowledgement covers five SOS presses, but no fall, other device or later press", async ({
+    page,
+    backend,
+  }) => {
+    const { owner, device } = await createOwnedDevice(backend);
+    const secondDevice = await createTestDevice(backend, owner, { name: "Theo" });
+    await openApp(page, owner);
+    await postReport(backend, device, { alarms: ["sos"], fix: createFixAtDistance(0) }, 4.1 * MINUTE_MS);
+    await expect(getHeading(page, "SOS")).toBeVisible();
+    await postReport(backend, secondDevice, { alarms: ["sos"] }, 3.5 * MINUTE_MS);
+    for (const ageMinutes of [3, 2, 1, 0])
+      await postReport(backend, device, { alarms: ["sos"] }, ageMinutes * MINUTE_MS);
+    await expect(getText(page, /^Pressed 5 times: first [45] min ago, last /)).toBeVisible();
+    await expect(getButton(page, "Also open: SOS from Theo")).toBeVisible();
+    await checkScreen(page, "sos-repeated");
+
+    await postReport(backend, device, { alarms: ["fall"] });
+    for (const title of ["SOS from Theo", "Rosa may have fallen", "SOS from Rosa"]) {
+      await getButton(page, `2 more open. Next: ${title}`).click();
+    }
+    await getButton(page, "Acknowledge").click();
+    await expect(getText(page, "You are responding")).toBeVisible();
+    await expect
+      .poll(async () => (await fetchAlerts(backend, owner)).filter(isPinnedAlert))
+      .toMatchObject([{ type: "fall" }, { deviceName: "Theo" }]);
+
+    await postReport(backend, device, { alarms: ["sos"] });
+    await expect(getButton(page, "Acknowledge")).toBeEnabled();
   });
 
   test("field case 13: a fix and an SOS that a dead connection missed show on return to the app", async ({

@@ -11,6 +11,7 @@ import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { getEmergencyParams } from "./alertPresentation";
+import { AlarmCount } from "./components/AlarmCount";
 import { EmergencyActions } from "./components/EmergencyActions";
 import { EmergencyHeader } from "./components/EmergencyHeader";
 import { EmergencyMap } from "./components/EmergencyMap";
@@ -18,8 +19,9 @@ import { EmergencyPositionCard } from "./components/EmergencyPositionCard";
 import { NextEmergencyLink } from "./components/NextEmergencyLink";
 import { ResponderCard } from "./components/ResponderCard";
 import { EmergencyTimes } from "./components/EmergencyTimes";
+import { isSameEmergency, listOtherEmergencies } from "./emergencyGroups";
 import { getEmergencyPositions } from "./emergencyPositions";
-import { useAcknowledgement, useAlert } from "./hooks";
+import { useAcknowledgement, useAlert, usePinnedAlerts } from "./hooks";
 
 /** A longer name is set smaller, so that it leaves room for the position. */
 const MAX_HEADLINE_LENGTH = 20;
@@ -35,6 +37,7 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
   const isOffline = useIsOffline();
   const device = useDevice(params.deviceId);
   const { data: alert, error, isUnavailable, refetch } = useAlert(params.alertId);
+  const pinnedAlerts = usePinnedAlerts();
   const acknowledgement = useAcknowledgement();
   const scrollViewRef = useRef<ScrollView>(null);
   if (isUnavailable) {
@@ -51,14 +54,17 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
 
   const name = device?.name ?? alert?.deviceName ?? "";
   const isOpen = !alert?.ackAt;
+  const emergency = alert ? getEmergencyParams(alert) : params;
+  const displayedAlerts = isOpen ? pinnedAlerts.filter((pinnedAlert) => isSameEmergency(pinnedAlert, emergency)) : [];
+  const alertIds = new Set([params.alertId, ...displayedAlerts.map(({ id }) => id)]);
   const positions = getEmergencyPositions(alert, device?.lastFix ?? null);
   const scrollToResult = (): void => scrollViewRef.current?.scrollTo({ y: 0 });
-  const acknowledgeAlert = (): void => acknowledgement.mutate(params.alertId, { onSettled: scrollToResult });
+  const acknowledgeAlerts = (): void => acknowledgement.mutate(alertIds, { onSettled: scrollToResult });
   return (
     <ThemeContext value={emergencyTheme}>
       <View style={styles.screen}>
         <StatusBar style="light" />
-        <EmergencyHeader type={(alert ? getEmergencyParams(alert) : params).type} onClose={() => navigation.goBack()} />
+        <EmergencyHeader type={emergency.type} onClose={() => navigation.goBack()} />
         <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
           <ThemeContext value={appTheme}>
             {isOpen && acknowledgement.isError ? (
@@ -74,10 +80,13 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
           <View style={styles.summary}>
             <Text variant={name.length > MAX_HEADLINE_LENGTH ? "figure" : "headline"}>{name}</Text>
             {alert && <EmergencyTimes alert={alert} />}
+            {emergency.type && displayedAlerts.length > 1 && (
+              <AlarmCount type={emergency.type} alerts={displayedAlerts} />
+            )}
           </View>
           <ThemeContext value={appTheme}>
             {alert?.ackAt && <ResponderCard alert={alert} ackAt={alert.ackAt} />}
-            <NextEmergencyLink alertId={params.alertId} />
+            <NextEmergencyLink alerts={listOtherEmergencies(pinnedAlerts, displayedAlerts)} />
             <OfflineBanner />
           </ThemeContext>
           <EmergencyPositionCard positions={positions}>
@@ -94,7 +103,7 @@ function EmergencyView({ navigation, route: { params } }: ScreenProps<"Emergency
           device={device}
           isOpen={isOpen}
           isAcknowledging={acknowledgement.isPending}
-          onAcknowledge={acknowledgeAlert}
+          onAcknowledge={acknowledgeAlerts}
         />
       </View>
     </ThemeContext>

@@ -10,6 +10,7 @@ function createAlert(positionTime) {
 
 test.each([
   ["10:00", "10:00", "10:00", "atAlert", null],
+  ["10:01", "10:01", "10:01", "atAlert", null],
   ["09:20", "09:20", "09:20", "lastKnown", null],
   ["10:00", "09:20", "10:00", "atAlert", null],
   ["09:20", "09:50", "09:50", "lastKnown", "09:20"],

@@ -23,6 +23,7 @@ export function getEmergencyPositions(alert: AlertEvent | undefined, lastFix: Fi
   const newest = isFixNewer ? lastFix : alertPosition;
   if (!newest) return null;
   const offsetMs = Date.parse(newest.ts) - Date.parse(alert.ts);
-  const recency = offsetMs === 0 ? "atAlert" : offsetMs < 0 ? "lastKnown" : "newer";
+  // The alert's own fix can be dated after the alert, because simultaneous fixes are stored 1 ms apart.
+  const recency = offsetMs < 0 ? "lastKnown" : offsetMs > 0 && isFixNewer ? "newer" : "atAlert";
   return { newest, recency, first: isFixNewer ? alertPosition : null };
 }

@@ -54,6 +54,12 @@ export function useAlert(alertId: string | undefined): AlertResult {
   return { data: isUnavailable ? undefined : alert, error, isUnavailable, refetch: () => void refetch() };
 }
 
-export function useAcknowledgement(): UseMutationResult<AlertEvent, Error, string> {
-  return useMutation({ mutationFn: acknowledgeAlert, onSuccess: (alert) => applyChange({ type: "alert", alert }) });
+/** Acknowledges each alert id in its own request. One whose request fails stays pinned. */
+export function useAcknowledgement(): UseMutationResult<unknown, Error, Set<string>> {
+  return useMutation({
+    mutationFn: (alertIds) =>
+      Promise.all(
+        [...alertIds].map((id) => acknowledgeAlert(id).then((alert) => applyChange({ type: "alert", alert }))),
+      ),
+  });
 }

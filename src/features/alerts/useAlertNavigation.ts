@@ -25,11 +25,22 @@ export function useAlertNavigation(): void {
     navigation.navigate("Emergency", params);
   }
 
+  function getDisplayedOpenEmergency(): EmergencyParams | null {
+    const route = navigation.getState()?.routes.at(-1);
+    const params = route?.name === "Emergency" ? (route.params as EmergencyParams) : null;
+    return params && getAlertState(params.alertId) === "open" ? params : null;
+  }
+
   /** Never replaces a displayed open emergency, whose Acknowledge button the user may be about to press. */
   function presentEmergency(params: EmergencyParams): void {
-    const route = navigation.getState()?.routes.at(-1);
-    if (route?.name === "Emergency" && getAlertState((route.params as EmergencyParams).alertId) === "open") return;
-    openEmergency(params);
+    if (!getDisplayedOpenEmergency()) openEmergency(params);
+  }
+
+  /** An open emergency stays above the Map, because its view may have opened unseen in the background. */
+  function showAlertOnMap(alertId: string): void {
+    const emergency = getDisplayedOpenEmergency();
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Map", params: { alertId } }));
+    if (emergency) openEmergency(emergency);
   }
 
   const handleOpenedPush = useEffectEvent((push: PushData) => {
@@ -37,7 +48,7 @@ export function useAlertNavigation(): void {
     const { type, alertId } = push;
     if (isEmergencyType(type) || type === "acknowledgement")
       openEmergency(getEmergencyParams({ ...push, id: alertId }));
-    else navigation.dispatch(StackActions.popTo("Tabs", { screen: "Map", params: { alertId } }));
+    else showAlertOnMap(alertId);
   });
 
   const handleReceivedPush = useEffectEvent((push: PushData) => {

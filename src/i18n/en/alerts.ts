@@ -30,6 +30,10 @@ export const alerts = {
   emergency: {
     titles: { sos: "SOS", fall: "Fall detected", unknown: "Emergency" },
     time: "{{time}} · {{age}}",
+    alarmCount: {
+      sos: "Pressed {{total}} times: first {{firstAge}}, last {{lastAge}}",
+      fall: "Detected {{total}} times: first {{firstAge}}, last {{lastAge}}",
+    },
     call: "Call device",
     acknowledge: "Acknowledge",
     acknowledged: "Acknowledged",

@@ -1,25 +1,22 @@
 import { Row, RowGroup } from "@/ui";
+import type { AlertEvent } from "@hereabouts/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ALERT_ICONS, getAlertTitle, getEmergencyParams } from "../alertPresentation";
-import { usePinnedAlerts } from "../hooks";
 
-/** Leads to the open emergency after `alertId`. Repeated presses visit all of them. */
-export function NextEmergencyLink({ alertId }: { alertId: string }): ReactNode {
+/** Leads to the first of `alerts`. */
+export function NextEmergencyLink({ alerts }: { alerts: AlertEvent[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pinnedAlerts = usePinnedAlerts();
-  const index = pinnedAlerts.findIndex(({ id }) => id === alertId);
-  const nextAlert = pinnedAlerts[(index + 1) % pinnedAlerts.length];
-  if (!nextAlert || nextAlert.id === alertId) return null;
-  const count = pinnedAlerts.filter(({ id }) => id !== alertId).length;
+  const [nextAlert] = alerts;
+  if (!nextAlert) return null;
   return (
     <RowGroup>
       <Row
         icon={ALERT_ICONS[nextAlert.type]}
         iconColor="danger"
-        title={t("alerts.emergency.otherAlerts", { count, title: getAlertTitle(nextAlert) })}
+        title={t("alerts.emergency.otherAlerts", { count: alerts.length, title: getAlertTitle(nextAlert) })}
         onPress={() => navigation.navigate("Emergency", getEmergencyParams(nextAlert))}
       />
     </RowGroup>
