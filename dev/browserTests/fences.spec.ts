@@ -9,6 +9,7 @@ import {
   shareDevice,
   type TestUser,
 } from "../src/testing/fixtures";
+import { dismissNotification, returnToForeground, suspendRequests } from "./support/alertActions";
 import {
   fillFields,
   getButton,
@@ -131,6 +132,47 @@ test("a fence needs a centre when the device has no position, and cannot be save
   await setAirplaneMode(page, true);
   await expect(getButton(page, "Save")).toBeDisabled();
   expect(await fetchFences(user)).toEqual([]);
+});
+
+for (const [method, buttonNames] of [
+  ["PATCH", ["Save"]],
+  ["DELETE", ["Delete fence", "Delete"]],
+]) {
+  test(`an SOS view that opens during a fence's ${method} request stays open`, async ({ page, backend }) => {
+    const user = await createTestUser(backend);
+    const { id, imei } = await createTestDevice(backend, user);
+    const fenceUrl = `${backend.url}/fences/${(await createTestFence(user, id)).id}`;
+    await openFences(page, user);
+    await getButton(page, /^Home/).click();
+    await fillFields(page, { Name: "Flat" });
+    await page.route(fenceUrl, async (route) => {
+      await backend.gateway.postReports([{ imei, alarms: ["sos"] }]);
+      await expect(getButton(page, "Acknowledge")).toBeVisible();
+      await route.continue();
+    });
+    const response = page.waitForResponse(fenceUrl);
+    for (const name of buttonNames) await getButton(page, name).click();
+    await response;
+    await dismissNotification(page);
+    await getButton(page, "Acknowledge").click();
+    await expect(getText(page, "You are responding")).toBeVisible();
+    await getButton(page, "Close").click();
+    await expect(page.getByRole("heading", { name: "Fences", exact: true })).toBeVisible();
+  });
+}
+
+test("the fences show a failed request, and recover", async ({ page, backend }) => {
+  const user = await createTestUser(backend);
+  await createTestDevice(backend, user);
+  const failRequests = await suspendRequests(page, `${backend.url}/fences`);
+  await openFences(page, user);
+  await checkScreen(page, "fences-loading");
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await checkScreen(page, "fences-error");
+  await page.unrouteAll();
+  await returnToForeground(page);
+  await expect(getText(page, "No fences yet")).toBeVisible();
 });
 
 test("a viewer sees the fences without edit controls", async ({ page, backend }) => {

@@ -6,7 +6,14 @@ import {
   createTestUser,
   shareDevice,
 } from "../src/testing/fixtures";
-import { dismissNotification, fetchPushTokens, postReport, waitForPushRegistration } from "./support/alertActions";
+import {
+  dismissNotification,
+  fetchPushTokens,
+  postReport,
+  returnToForeground,
+  suspendRequests,
+  waitForPushRegistration,
+} from "./support/alertActions";
 import { getButton, getText, openApp, openDeviceDetails, setAirplaneMode } from "./support/appActions";
 import { checkScreen } from "./support/checkScreen";
 import { expect, test } from "./support/test";
@@ -21,7 +28,14 @@ async function openSafetyCheck(page, user) {
 test("the safety check leads to each remedy, and its test alert arrives", async ({ page, backend }) => {
   const owner = await createTestUser(backend);
   const device = await createTestDevice(backend, owner);
+  const failRequests = await suspendRequests(page, "**/safety-check");
   await openSafetyCheck(page, owner);
+  await checkScreen(page, "safety-check-loading");
+  failRequests();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await checkScreen(page, "safety-check-error");
+  await page.unrouteAll();
+  await returnToForeground(page);
   await expect(getText(page, "4 things to fix")).toBeVisible();
   await expect(getText(page, /too little data to say/)).toBeVisible();
   await checkScreen(page, "safety-check-failed");

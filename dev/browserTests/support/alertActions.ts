@@ -41,3 +41,12 @@ export async function dismissNotification(page: Page): Promise<void> {
 export async function returnToForeground(page: Page): Promise<void> {
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 }
+
+/** Leaves the requests to `url` pending until the returned function is called, and answers 503 from then on. */
+export async function suspendRequests(page: Page, url: string): Promise<() => void> {
+  let failRequests = (): void => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  const json = { code: "UNAVAILABLE", message: "The database is unavailable" };
+  await page.route(url, (route) => failure.then(() => route.fulfill({ status: 503, json })));
+  return failRequests;
+}

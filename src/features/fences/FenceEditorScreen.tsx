@@ -1,4 +1,5 @@
 import { DeviceGuard } from "@/features/devices/components/DeviceGuard";
+import { useCompletionNavigation } from "@/features/devices/useCompletionNavigation";
 import type { ScreenProps } from "@/lib/navigation";
 import { useIsOffline } from "@/stores/connectionStore";
 import { spacing } from "@/theme";
@@ -38,11 +39,12 @@ function FenceEditor({ device, fenceId, onDone }: { device: Device; fenceId?: st
 
   const creation = useFenceCreation(device.id);
   const update = useFenceUpdate();
-  const { error, isPending } = fence ? update : creation;
+  const { error, isPending, isSuccess } = fence ? update : creation;
+  useCompletionNavigation(isSuccess, onDone);
   const submitForm = (): void =>
     void handleSubmit((settings) => {
-      if (fence) update.mutate({ id: fence.id, ...settings }, { onSuccess: onDone });
-      else creation.mutate(settings, { onSuccess: onDone });
+      if (fence) update.mutate({ id: fence.id, ...settings });
+      else creation.mutate(settings);
     })();
 
   return (

@@ -1,3 +1,4 @@
+import { useCompletionNavigation } from "@/features/devices/useCompletionNavigation";
 import { useIsOffline } from "@/stores/connectionStore";
 import { Confirmation, IconButton, Sheet } from "@/ui";
 import type { Fence } from "@hereabouts/contract";
@@ -9,6 +10,7 @@ export function FenceDeletionButton({ fence, onDeleted }: { fence: Fence; onDele
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const deletion = useFenceDeletion();
+  useCompletionNavigation(deletion.isSuccess, onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
   return (
@@ -26,7 +28,7 @@ export function FenceDeletionButton({ fence, onDeleted }: { fence: Fence; onDele
           error={deletion.error}
           isLoading={deletion.isPending}
           isDisabled={isOffline}
-          onConfirm={() => deletion.mutate(fence, { onSuccess: onDeleted })}
+          onConfirm={() => deletion.mutate(fence)}
           onCancel={closeSheet}
         />
       </Sheet>
