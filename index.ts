@@ -1,6 +1,8 @@
+import { startAppearanceSynchronization } from "@/services/native/appearance";
 import { pickContact } from "@/services/native/contactPicker";
 import { DatePicker } from "@/services/native/DatePicker";
 import { googleMapComponents } from "@/services/native/map";
+import { startNotificationCleanup } from "@/services/native/notificationCleanup";
 import { createPushService } from "@/services/native/pushService";
 import { shareImage } from "@/services/native/shareSheet";
 import { tokenStorage } from "@/services/native/tokenStorage";
@@ -10,7 +12,11 @@ import Constants from "expo-constants";
 import { z } from "zod";
 import { createApp } from "./app/createApp";
 
-const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
+const extraSchema = z.object({ apiUrl: z.string("API_URL was not set when app.config.ts was evaluated") });
+const { apiUrl } = extraSchema.parse(Constants.expoConfig?.extra);
+
+startAppearanceSynchronization();
+startNotificationCleanup();
 
 registerRootComponent(
   createApp({
