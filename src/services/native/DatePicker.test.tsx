@@ -1,16 +1,8 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { NativeModules, Platform } from "react-native";
 import { DatePicker } from "./DatePicker";
 
-const mockOpenDialog = jest.fn();
-const mockDismissDialog = jest.fn(async () => true);
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({
-  open: (options) => mockOpenDialog(options),
-  dismiss: () => mockDismissDialog(),
-}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
+const { open: mockOpenDialog, dismiss: mockDismissDialog } = NativeModules.RNCDatePicker;
 
 const minimumDate = new Date(2026, 9, 9);
 const maximumDate = new Date(2027, 0, 7);

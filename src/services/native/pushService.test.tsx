@@ -4,12 +4,12 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createPushService } from "./pushService";
 
-// jest-expo has no mock of the native channel manager, so the package cannot be loaded for Android.
 jest.mock("expo-notifications", () => {
+  // jest-expo mocks the Expo Go module, so loading the package warns that pushes are unavailable.
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   const createListenerMock = () => jest.fn(() => ({ remove: jest.fn() }));
   return {
-    ...jest.requireActual("expo-notifications/build/NotificationChannelManager.types"),
-    PermissionStatus: jest.requireActual("expo").PermissionStatus,
+    ...jest.requireActual("expo-notifications"),
     addNotificationReceivedListener: createListenerMock(),
     addNotificationResponseReceivedListener: createListenerMock(),
     addPushTokenListener: createListenerMock(),
