@@ -156,15 +156,18 @@ test("responses that predate a revocation do not restore the device, its fences 
   expect([...storedValues.values()].join()).not.toContain(device.id);
 });
 
-test.each(["device", "fence", "alert"])("a late mutation result of type %s does not outlast a revocation", async (type) => {
-  await startDataLayer();
-  const mutationResult = { device: getDevice(), fence: getFences()[0], alert: getAlerts()[0] }[type];
-  await revokeViewer();
-  await expect.poll(getDevice).toBeUndefined();
+test.each(["device", "fence", "alert"])(
+  "a late mutation result of type %s does not outlast a revocation",
+  async (type) => {
+    await startDataLayer();
+    const mutationResult = { device: getDevice(), fence: getFences()[0], alert: getAlerts()[0] }[type];
+    await revokeViewer();
+    await expect.poll(getDevice).toBeUndefined();
 
-  applyChange({ type, [type]: mutationResult });
-  await expect.poll(() => [getDevice(), getFences(), getAlerts()], { timeout: 5000 }).toEqual([undefined, [], []]);
-});
+    applyChange({ type, [type]: mutationResult });
+    await expect.poll(() => [getDevice(), getFences(), getAlerts()], { timeout: 5000 }).toEqual([undefined, [], []]);
+  },
+);
 
 test("one failed request does not enter the offline state; a repeated failure does, and keeps the data", async () => {
   await startDataLayer();
