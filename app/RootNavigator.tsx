@@ -24,6 +24,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useState, type ReactNode } from "react";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { InviteLinkHandler } from "./InviteLinkHandler";
 import { SignedInEffects } from "./SignedInEffects";
 import { TabNavigator } from "./TabNavigator";
@@ -44,7 +45,12 @@ export function RootNavigator(): ReactNode {
         hideSplashScreen();
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</ErrorBoundary>
+        )}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -10,6 +10,7 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppearanceProvider } from "./AppearanceProvider";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { RootNavigator } from "./RootNavigator";
 import { useSessionLifecycle } from "./useSessionLifecycle";
 
@@ -23,7 +24,9 @@ function App({ services }: { services: PlatformServices }): ReactNode {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppearanceProvider>
-                <RootNavigator />
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
               </AppearanceProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

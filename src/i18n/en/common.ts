@@ -7,6 +7,10 @@ export const common = {
   retry: "Retry",
   loading: "Loading",
   offline: "Offline — showing saved data",
+  renderError: {
+    title: "This screen could not be shown",
+    message: "Try again. If it keeps happening, close Hereabouts and open it again.",
+  },
   showPassword: "Show password",
   hidePassword: "Hide password",
   tabs: { Map: "Map", Devices: "Devices", Alerts: "Alerts", Settings: "Settings" },
