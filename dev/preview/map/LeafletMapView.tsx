@@ -42,7 +42,7 @@ export function LeafletMapView(props: MapViewProps): ReactNode {
 
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
-    const options = { zoomControl: false, zoomAnimation: false, trackResize: false, zoomSnap: 0.5, maxZoom: 19 };
+    const options = { zoomControl: false, zoomAnimation: false, trackResize: false, zoomSnap: 0.25, maxZoom: 19 };
     const map = new LeafletMap(container, {
       ...options,
       keyboard: false,

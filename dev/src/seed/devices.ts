@@ -33,10 +33,10 @@ const BUENA_VISTA_PARK = { lat: 37.7684, lng: -122.4413 };
 const CONSERVATORY = { lat: 37.7726, lng: -122.4602 };
 const MEDICAL_CENTER = { lat: 37.7631, lng: -122.4574 };
 const PANHANDLE = { lat: 37.7724, lng: -122.4466 };
-const PLAYGROUND = { lat: 37.7626, lng: -122.4515 };
 const SCHOOL = { lat: 37.778, lng: -122.4463 };
 const STADIUM = { lat: 37.7669, lng: -122.456 };
 
+// The homes lie on a north-south line of about 1 km, so that the offline tiles fill a phone's overview of them.
 // Phone numbers are in the 555-01xx range, which is reserved for fiction.
 export const SEED_DEVICES: SeedDevice[] = [
   {
@@ -72,8 +72,8 @@ export const SEED_DEVICES: SeedDevice[] = [
     updateIntervalSec: 10,
     sosContacts: ["+14155550101"],
     memberRoles: ["manager"],
-    home: { lat: 37.7748, lng: -122.4428 },
-    away: BOOKSHOP,
+    home: { lat: 37.7704, lng: -122.4472 },
+    away: SCHOOL,
     isRoaming: true,
     restingHeartRate: 82,
     chargeStartHour: 20,
@@ -93,8 +93,8 @@ export const SEED_DEVICES: SeedDevice[] = [
     updateIntervalSec: 60,
     sosContacts: [],
     memberRoles: ["manager", "viewer"],
-    home: { lat: 37.7606, lng: -122.4417 },
-    away: PLAYGROUND,
+    home: { lat: 37.7617, lng: -122.4472 },
+    away: STADIUM,
     isRoaming: false,
     restingHeartRate: 64,
     chargeStartHour: 5,
@@ -112,8 +112,8 @@ export const SPARE_TRACKER: TrackerProfile = {
   imei: "350000004000048",
   protocol: "watch",
   firmware: "G4C_V2.3",
-  home: { lat: 37.7745, lng: -122.4513 },
-  away: STADIUM,
+  home: { lat: 37.7638, lng: -122.4486 },
+  away: PANHANDLE,
   isRoaming: true,
   restingHeartRate: 74,
 };
