@@ -2,6 +2,7 @@ import { MINUTE_MS } from "@hereabouts/contract";
 import getPort from "get-port";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFile } from "node:fs/promises";
 import { connect } from "node:net";
 import { setTimeout } from "node:timers/promises";
 import { GatewayClient } from "../standIns/GatewayClient";
@@ -42,9 +43,17 @@ function isListening(port: string): Promise<boolean> {
     .finally(() => socket.destroy());
 }
 
+/** Returns the arguments that `npm start` passes to Node in `directory`. */
+async function readStartArguments(directory: URL): Promise<string[]> {
+  const manifest = await readFile(new URL("package.json", directory), "utf8");
+  const words = (JSON.parse(manifest) as { scripts: { start: string } }).scripts.start.split(" ");
+  return words.slice(words.indexOf("node") + 1);
+}
+
 async function startProcess(workspace: string, settings: Settings, ports: string[]): Promise<ProductionProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
-    cwd: new URL(`../../../${workspace}/`, import.meta.url),
+  const directory = new URL(`../../../${workspace}/`, import.meta.url);
+  const child = spawn(process.execPath, await readStartArguments(directory), {
+    cwd: directory,
     env: { ...process.env, ...settings },
     stdio: ["ignore", "pipe", "pipe"],
   });
