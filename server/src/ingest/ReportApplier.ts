@@ -70,6 +70,7 @@ export class ReportApplier {
     const { device, changes } = this;
     const { id: deviceId, lastFix: previousFix } = device;
     changes.fixes.push({ deviceId, fix });
+    if (!isNewer(fix.tsMs, device.emergencyTsMs)) changes.delayedFixes.push({ deviceId, fix });
     // Every bucket before that of the newest fix has a current rollup.
     if (previousFix && getBucketStartMs(deviceId, previousFix.tsMs) !== getBucketStartMs(deviceId, fix.tsMs)) {
       changes.dueRollups.push({ deviceId, tsMs: Math.min(previousFix.tsMs, fix.tsMs) });
@@ -135,6 +136,7 @@ export class ReportApplier {
     changes.alarmReceipts.push(receipt);
     if (!type) return;
     if (type === "sos") alarmHistory.sosTimesMs.push(time.tsMs);
+    if (isNewer(time.tsMs, device.emergencyTsMs)) device.emergencyTsMs = time.tsMs;
     if (!fix) changes.fixRequestDeviceIds.add(device.id);
     this.raiseAlert(type, time, fix ?? device.lastFix);
   }

@@ -11,6 +11,8 @@ export interface BatchChanges {
   /** Each fence whose state changed, with its device id. */
   changedFences: Map<FenceSnapshot, string>;
   fixes: { deviceId: string; fix: TimedFix }[];
+  /** The fixes that arrived after an emergency alert and are not dated after it. Gateways send alarms first. */
+  delayedFixes: BatchChanges["fixes"];
   /** A time in each bucket whose rollup is due. */
   dueRollups: { deviceId: string; tsMs: number }[];
   healthReadings: { deviceId: string; tsMs: number; kind: IngestTables["healthReadings"]["kind"]; value: number }[];
@@ -27,6 +29,7 @@ export function createBatchChanges(): BatchChanges {
     changedDevices: new Set(),
     changedFences: new Map(),
     fixes: [],
+    delayedFixes: [],
     dueRollups: [],
     healthReadings: [],
     batteryReadings: [],

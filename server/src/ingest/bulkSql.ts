@@ -5,7 +5,7 @@ import type { Database } from "../database/connection";
 type Nullable<Value> = Value | null | undefined;
 
 /** The type of a column and the getter of its value. A "timeMs" is a timestamptz in milliseconds since the epoch. */
-type ColumnSource<Row> =
+export type ColumnSource<Row> =
   | [type: "number" | "timeMs", getValue: (row: Row) => Nullable<number>]
   | [type: "uuid" | "text" | "bool", getValue: (row: Row) => Nullable<string | boolean>];
 

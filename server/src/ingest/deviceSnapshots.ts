@@ -1,5 +1,6 @@
 import type { Fence } from "@hereabouts/contract";
 import { sql } from "kysely";
+import { IS_PINNED_SQL } from "../alerts/alertEvents";
 import type { Database } from "../database/connection";
 import type { FencePosition, FenceState } from "../fences/evaluateFence";
 import { encodeArray, queryJsonRows, selectEpochMs } from "./bulkSql";
@@ -18,6 +19,8 @@ export interface DeviceSnapshot {
   readonly reclaimedAtMs: number | null;
   readonly fences: FenceSnapshot[];
   lastSeenAtMs: number | null;
+  /** Not earlier than the ts of any open SOS or fall. */
+  emergencyTsMs: number | null;
   lastFix: TimedFix | null;
   usableFix: (FencePosition & { tsMs: number }) | null;
   batteryTsMs: number | null;
@@ -43,6 +46,7 @@ export async function loadDeviceSnapshots(transaction: Database, deviceIds: stri
           FROM fences WHERE fences.device_id = devices.id
         ) AS fence) AS fences,
         ${selectEpochMs("last_seen_at")} AS "lastSeenAtMs",
+        (SELECT ${selectEpochMs("max(ts)")} FROM alerts WHERE device_id = devices.id AND ${IS_PINNED_SQL}) AS "emergencyTsMs",
         (SELECT fix FROM (
           SELECT ${selectEpochMs("fix_ts")} AS "tsMs", fix_lat AS lat, fix_lng AS lng,
             fix_accuracy_m AS "accuracyM", fix_speed_kmh AS "speedKmh", fix_source AS source

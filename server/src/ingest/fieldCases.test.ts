@@ -126,6 +126,15 @@ describe("with the device inside a fence of radius 200 m", () => {
     expect(await listPushTypes()).toEqual(["sos"]);
   });
 
+  test("an SOS that overtakes queued fixes receives the newest one that precedes it", async () => {
+    await scenario.postReports({ ts: scenario.getTimestamp(-1), alarms: ["sos"] });
+    const expectedReport = createFixReport(-2, 90);
+    await scenario.postBatch(createFixReport(-5, 70), expectedReport, createFixReport(0, 110));
+    await scenario.postReports(createFixReport(-3, 80));
+    expect(await scenario.listAlerts()).toMatchObject([{ lng: expectedReport.fix.lng, positionTs: expectedReport.ts }]);
+    expect(await listPushTypes()).toEqual(["sos"]);
+  });
+
   test("field case 9: the previous report again with an SOS gives one fix and one SOS", async () => {
     const report = createFixReport(0, 60);
     await scenario.postReports(report, { ...report, alarms: ["sos"] });

@@ -6,6 +6,7 @@ import { createPartitions, findTableWithoutPartition, type PartitionedTable } fr
 import { startPushDelivery } from "../push/sendDuePushes";
 import { assignReports, type ReportAssignment } from "./assignReports";
 import { createBatchChanges, listRowTimesMs, type BatchChanges } from "./batchChanges";
+import { correctAlertPositions } from "./correctAlertPositions";
 import { refreshFixRollups } from "./fixRollups";
 import type { Rejections } from "./IngestQueue";
 import { listReportCommands } from "./listReportCommands";
@@ -30,6 +31,7 @@ async function storeReports(
   await refreshFixRollups(transaction, changes.dueRollups);
   await publishReportEvents(transaction, changes);
   await createAlerts(transaction, changes.alerts, now);
+  await correctAlertPositions(transaction, changes.delayedFixes);
   await createCommands(transaction, await listReportCommands(transaction, changes), now);
 }
 

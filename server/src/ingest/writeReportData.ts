@@ -1,19 +1,21 @@
 import type { Database } from "../database/connection";
 import type { BatchChanges } from "./batchChanges";
-import { buildInsert, buildUpdate, executeWrites } from "./bulkSql";
+import { buildInsert, buildUpdate, executeWrites, type ColumnSource } from "./bulkSql";
+
+export const FIX_COLUMNS: Record<string, ColumnSource<BatchChanges["fixes"][number]>> = {
+  device_id: ["uuid", (row) => row.deviceId],
+  ts: ["timeMs", (row) => row.fix.tsMs],
+  lat: ["number", (row) => row.fix.lat],
+  lng: ["number", (row) => row.fix.lng],
+  accuracy_m: ["number", (row) => row.fix.accuracyM],
+  speed_kmh: ["number", (row) => row.fix.speedKmh],
+  source: ["text", (row) => row.fix.source],
+};
 
 /** Writes the fixes, readings, alarm receipts, device states and fence states of `changes` in one statement. */
 export function writeReportData(transaction: Database, changes: BatchChanges): Promise<void> {
   return executeWrites(transaction, [
-    buildInsert("fixes", changes.fixes, {
-      device_id: ["uuid", (row) => row.deviceId],
-      ts: ["timeMs", (row) => row.fix.tsMs],
-      lat: ["number", (row) => row.fix.lat],
-      lng: ["number", (row) => row.fix.lng],
-      accuracy_m: ["number", (row) => row.fix.accuracyM],
-      speed_kmh: ["number", (row) => row.fix.speedKmh],
-      source: ["text", (row) => row.fix.source],
-    }),
+    buildInsert("fixes", changes.fixes, FIX_COLUMNS),
     buildInsert("health_readings", changes.healthReadings, {
       device_id: ["uuid", (row) => row.deviceId],
       ts: ["timeMs", (row) => row.tsMs],
