@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { fixSchema } from "./fixes";
 import { MAX_HISTORY_FIXES } from "./limits";
-import { timeRangeSchema, timestampSchema } from "./primitives";
+import { timestampSchema } from "./primitives";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
 
 const MIN_GAP_MS = 5 * MINUTE_MS;
@@ -23,7 +23,10 @@ const rangeBoundSchema = z
   )
   .check(z.iso.datetime({ offset: true, error: "must be a date, a time and an offset, such as 2027-01-05T00:00:00Z" }));
 
-export const historyRangeSchema = timeRangeSchema.safeExtend({ from: rangeBoundSchema, to: rangeBoundSchema });
+export const historyRangeSchema = z
+  .object({ from: rangeBoundSchema, to: rangeBoundSchema })
+  .refine(({ from, to }) => !(Date.parse(from) > Date.parse(to)), { path: ["from"], error: "must not be after to" });
+export type TimeRange = z.infer<typeof historyRangeSchema>;
 
 const segmentRange = { from: timestampSchema, to: timestampSchema };
 

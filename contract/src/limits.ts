@@ -24,6 +24,8 @@ export const DEFAULT_LOW_BATTERY_PCT = 20;
 
 export const RETENTION_DAYS = 90;
 export const RETENTION_MS = RETENTION_DAYS * DAY_MS;
+/** A stored report can be dated this far ahead of its arrival. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 export const COMMAND_TIMEOUT_MS = 10 * MINUTE_MS;
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 export const MAX_HISTORY_FIXES = 2000;

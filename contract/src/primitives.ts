@@ -85,8 +85,3 @@ export const codeSchema = compactInputSchema
   .regex(new RegExp(`^[A-Z0-9]{${CODE_LENGTH}}$`), `must have exactly ${CODE_LENGTH} letters or digits`);
 
 export const idParamsSchema = z.object({ id: idSchema });
-
-export const timeRangeSchema = z
-  .object({ from: timestampSchema, to: timestampSchema })
-  .refine(({ from, to }) => !(Date.parse(from) > Date.parse(to)), { path: ["from"], error: "must not be after to" });
-export type TimeRange = z.infer<typeof timeRangeSchema>;

@@ -1,7 +1,8 @@
-import { RETENTION_MS, type AlertEvent, type AlertPage } from "@hereabouts/contract";
+import type { AlertEvent, AlertPage } from "@hereabouts/contract";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../database/connection";
 import { createNotFoundError, createValidationError } from "../http/ApiError";
+import { getRetentionCutoff } from "../retention/retentionPeriod";
 import { IS_PINNED_SQL, serializeAlert, type AlertRow } from "./alertEvents";
 
 export interface AlertFilter {
@@ -16,7 +17,13 @@ const ALERT_PAGE_SIZE = 50;
 const CURSOR_PATTERN = /^(\d{1,14})_(\d{1,18})$/;
 
 function buildRetentionCondition(now: Date): RawBuilder<boolean> {
-  return sql`ts >= ${new Date(now.getTime() - RETENTION_MS)}`;
+  return sql`ts >= ${getRetentionCutoff(now)}`;
+}
+
+/** An alert's last known position can expire before the alert does. */
+function serializeRetainedAlert(row: AlertRow, now: Date): AlertEvent {
+  const isPositionExpired = row.positionTs !== null && row.positionTs < getRetentionCutoff(now);
+  return serializeAlert(isPositionExpired ? { ...row, lat: null, lng: null, accuracyM: null, positionTs: null } : row);
 }
 
 function buildCursorCondition(cursor: string): RawBuilder<boolean> {
@@ -47,7 +54,7 @@ export async function getAlert(db: Database, alertId: string, now: Date): Promis
     sql`SELECT * FROM alerts WHERE id = ${alertId} AND ${buildRetentionCondition(now)}`,
   );
   if (!row) throw createNotFoundError();
-  return serializeAlert(row);
+  return serializeRetainedAlert(row, now);
 }
 
 /**
@@ -78,7 +85,7 @@ export async function listAlerts(
   const unpinnedRows = rows.filter((row) => !row.isPinned);
   const lastRow = unpinnedRows.length > ALERT_PAGE_SIZE ? unpinnedRows[ALERT_PAGE_SIZE - 1] : undefined;
   return {
-    alerts: [...pinnedRows, ...unpinnedRows.slice(0, ALERT_PAGE_SIZE)].map(serializeAlert),
+    alerts: [...pinnedRows, ...unpinnedRows.slice(0, ALERT_PAGE_SIZE)].map((row) => serializeRetainedAlert(row, now)),
     nextCursor: lastRow ? `${lastRow.ts.getTime()}_${lastRow.sequenceNumber}` : null,
   };
 }

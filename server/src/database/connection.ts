@@ -9,6 +9,7 @@ import type { Tables } from "./tables";
 export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 12;
+const TOO_MANY_CONNECTIONS_SQLSTATE = "53300";
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /**
  * JIT compilation of a plan that has a node for every partition takes seconds.
@@ -26,8 +27,9 @@ const SESSION_SETTINGS = `
 export function describeConnectionError(databaseUrl: string, error: unknown): string {
   const { host, port } = new pg.Client({ connectionString: databaseUrl });
   const { message, code } = error as NodeJS.ErrnoException;
-  const remedy =
-    error instanceof pg.DatabaseError ? "Correct DATABASE_URL." : "Start PostgreSQL or correct DATABASE_URL.";
+  const refusalRemedy =
+    code === TOO_MANY_CONNECTIONS_SQLSTATE ? "Close other clients or raise max_connections." : "Correct DATABASE_URL.";
+  const remedy = error instanceof pg.DatabaseError ? refusalRemedy : "Start PostgreSQL or correct DATABASE_URL.";
   return `Cannot connect to PostgreSQL at ${host}:${port}: ${message || code}. ${remedy}`;
 }
 

@@ -3,19 +3,21 @@ import type { Selectable } from "kysely";
 import type { Database } from "../database/connection";
 import type { Tables } from "../database/tables";
 import { createNotFoundError } from "../http/ApiError";
+import { getRetentionCutoff } from "../retention/retentionPeriod";
 
 type StateRow = Selectable<Tables["deviceStates"]>;
 type DeviceRow = Selectable<Tables["devices"]> & StateRow & { imei: string; ownerId: string; role: Role };
 
-function getLastFix(row: StateRow): Fix | null {
+function getLastFix(row: StateRow, now: Date): Fix | null {
   const { fixTs, fixLat: lat, fixLng: lng, fixAccuracyM: accuracyM, fixSpeedKmh: speedKmh, fixSource: source } = row;
   if (fixTs === null || lat === null || lng === null || accuracyM === null || source === null) return null;
+  if (fixTs < getRetentionCutoff(now)) return null;
   return createFix(row.deviceId, fixTs, { lat, lng, accuracyM, speedKmh, source });
 }
 
 function serializeDevice(row: DeviceRow, now: Date): Device {
   const { id, name, simNumber, ownerId, voicePlan, updateIntervalSec, lowBatteryPct, sosContacts, role } = row;
-  const lastFix = getLastFix(row);
+  const lastFix = getLastFix(row, now);
   return {
     id,
     imei: role === "owner" ? row.imei : undefined,

@@ -1,5 +1,5 @@
-import { MINUTE_MS, type Alarm, type EmergencyAlertType } from "@hereabouts/contract";
-import { MAX_CLOCK_SKEW_MS, type ReportTime } from "./resolveReportTime";
+import { MAX_CLOCK_SKEW_MS, MINUTE_MS, type Alarm, type EmergencyAlertType } from "@hereabouts/contract";
+import type { ReportTime } from "./resolveReportTime";
 
 const DUPLICATE_ALARM_WINDOW_MS = 2 * MINUTE_MS;
 const SOS_ENDED_WINDOW_MS = 30 * MINUTE_MS;

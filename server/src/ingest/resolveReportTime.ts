@@ -1,6 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, RETENTION_MS } from "@hereabouts/contract";
+import { DAY_MS, HOUR_MS, MAX_CLOCK_SKEW_MS, RETENTION_MS } from "@hereabouts/contract";
 
-export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_TIME_ZONE_OFFSET_MS = 14 * HOUR_MS;
 const GPS_WEEK_ROLLOVER_MS = 1024 * 7 * DAY_MS;
 

@@ -61,6 +61,7 @@ test("the purge clears an expired last fix and its copy in a newer alert", async
   await runPurge();
   expect(await fetchAccuraciesM()).toEqual([null, 1000, 1000]);
   server.clock.advanceBy(DAY_MS);
+  expect(await fetchAccuraciesM(), "reads apply the retention period before the purge").toEqual([null, null, null]);
   await runPurge();
   expect(await fetchAccuraciesM()).toEqual([null, null, null]);
   await postReport({ fix: undefined, alarms: ["sos"] });

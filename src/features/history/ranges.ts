@@ -1,12 +1,9 @@
-import { DAY_MS, MINUTE_MS } from "@hereabouts/contract";
+import { DAY_MS, MAX_CLOCK_SKEW_MS } from "@hereabouts/contract";
 import { endOfDay } from "date-fns/endOfDay";
 import { isSameDay } from "date-fns/isSameDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import type { Period } from "./track";
-
-/** The newest fix can be dated this far ahead of server time. */
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export const PRESET_RANGES = ["last24Hours", "today", "yesterday", "last7Days"] as const;
 
