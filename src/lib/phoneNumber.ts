@@ -1,4 +1,4 @@
-import { phoneNumberSchema } from "@hereabouts/contract";
+import { normalizeNumericInput, phoneNumberSchema } from "@hereabouts/contract";
 import { getLocales } from "expo-localization";
 import {
   isSupportedCountry,
@@ -28,11 +28,7 @@ function isCompleteNumber(phoneNumber: PhoneNumber): boolean {
 
 /** Returns the E.164 form of `text`, reading a national number in the phone's region. Null if it cannot be dialled. */
 export function parsePhoneNumber(text: string): string | null {
-  // Numbers that are copied from a contact contain invisible direction marks.
-  const visibleText = text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .trim();
+  const visibleText = normalizeNumericInput(text).trim().replace(/^tel:/i, "");
   const phoneNumber = parsePhoneNumberFromString(visibleText.replace(/^\(\+/, "+("), {
     defaultCountry: getPhoneRegion(),
     extract: false,
@@ -45,7 +41,10 @@ export function parsePhoneNumber(text: string): string | null {
 /** Also accepts an international number that is longer than its country's, as that of a machine-to-machine SIM is. */
 export function parseSimNumber(text: string): string | null {
   const { data: number } = phoneNumberSchema.safeParse(text);
-  return parsePhoneNumber(text) ?? (number && validatePhoneNumberLength(number) === "TOO_LONG" ? number : null);
+  // A complete number with one more digit is a typing error.
+  const isMachineNumber =
+    number && validatePhoneNumberLength(number) === "TOO_LONG" && !parsePhoneNumber(number.slice(0, -1));
+  return parsePhoneNumber(text) ?? (isMachineNumber ? number : null);
 }
 
 /** Groups the digits of the E.164 number `number`: "+44 7700 900123". */

@@ -40,13 +40,14 @@ export function Row(props: RowProps): ReactNode {
     isDisabled,
     children,
   } = props;
-  const { iconColor = isDestructive ? "danger" : "secondaryText" } = props;
+  const { iconColor = isDestructive && !isDisabled ? "danger" : "secondaryText" } = props;
+  const titleColor = isDestructive ? "danger" : "text";
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
       <View style={styles.body}>
         <View style={styles.titleLine}>
-          <Text variant="rowTitle" color={isDestructive ? "danger" : "text"} style={styles.text}>
+          <Text variant="rowTitle" color={isDisabled ? "secondaryText" : titleColor} style={styles.text}>
             {title}
           </Text>
           {!!value && (
@@ -73,13 +74,13 @@ export function Row(props: RowProps): ReactNode {
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, styles.legible]}
     >
       {content}
       {isRadio && (
         <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} color={isSelected ? "text" : "track"} />
       )}
-      {!isRadio && !trailing && <Icon name="chevron-forward" size="small" color="secondaryText" />}
+      {!isRadio && !trailing && !isDisabled && <Icon name="chevron-forward" size="small" color="secondaryText" />}
     </Touchable>
   );
 }
@@ -93,6 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.md,
   },
+  // A disabled row still shows a value; its title colour marks the state.
+  legible: { opacity: 1 },
   body: { flex: 1, gap: spacing.xxs },
   titleLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: spacing.md },
   text: { maxWidth: "100%" },

@@ -21,9 +21,9 @@ export function Touchable({ onPress, style, disabled, ...props }: TouchableProps
         onPress();
       }}
       style={({ pressed }) => [
+        disabled && { opacity: opacities.disabled },
         style,
         pressed && { opacity: opacities.pressed },
-        disabled && { opacity: opacities.disabled },
       ]}
     />
   );

@@ -2,7 +2,7 @@ import { DeviceGuard } from "@/features/devices/components/DeviceGuard";
 import type { ScreenProps } from "@/lib/navigation";
 import { useIsOffline } from "@/stores/connectionStore";
 import { Button, EmptyState, ErrorNotice, IconButton, Notice, Screen, Skeleton } from "@/ui";
-import { hasRole, MAX_FENCES_PER_DEVICE, type Device } from "@hereabouts/contract";
+import { hasRole, MAX_FENCE_ACCURACY_M, MAX_FENCES_PER_DEVICE, type Device } from "@hereabouts/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,7 +38,12 @@ function FenceList({ device }: { device: Device }): ReactNode {
       {canEdit && isAtLimit && <Notice message={t("errors.codes.FENCE_LIMIT_REACHED")} />}
       {hasFences && <FenceOverview device={device} fences={fences} />}
       {fences?.map((fence) => (
-        <FenceCard key={fence.id} fence={fence} hasDevicePosition={!!device.lastFix} canEdit={canEdit} />
+        <FenceCard
+          key={fence.id}
+          fence={fence}
+          hasUsableFix={!!device.lastFix && device.lastFix.accuracyM <= MAX_FENCE_ACCURACY_M}
+          canEdit={canEdit}
+        />
       ))}
       {fences?.length === 0 && (
         <EmptyState

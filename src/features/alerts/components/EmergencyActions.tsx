@@ -1,6 +1,7 @@
 import { CallAction } from "@/features/devices/actions/CallAction";
+import { useDeviceStore } from "@/stores/deviceStore";
 import { emergencyTheme, radii, spacing } from "@/theme";
-import { Button, useBottomInset } from "@/ui";
+import { Button, Notice, useBottomInset } from "@/ui";
 import type { Device } from "@hereabouts/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,8 +18,10 @@ interface EmergencyActionsProps {
 export function EmergencyActions({ device, isOpen, isAcknowledging, onAcknowledge }: EmergencyActionsProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + spacing.lg;
+  const isDeviceListLoaded = useDeviceStore((state) => state.isLoaded);
   return (
     <View style={[styles.footer, { paddingBottom }]}>
+      {!device && !isDeviceListLoaded && <Notice icon="call" message={t("alerts.emergency.loadingNumber")} />}
       {device && (
         <CallAction device={device} label={t("alerts.emergency.call")}>
           {(props) => (

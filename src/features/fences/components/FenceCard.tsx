@@ -15,18 +15,18 @@ const STATE_APPEARANCES = {
 
 interface FenceCardProps {
   fence: Fence;
-  hasDevicePosition: boolean;
+  hasUsableFix: boolean;
   canEdit: boolean;
 }
 
-export function FenceCard({ fence, hasDevicePosition, canEdit }: FenceCardProps): ReactNode {
+export function FenceCard({ fence, hasUsableFix, canEdit }: FenceCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const update = useFenceUpdate();
   const { id, deviceId, name, alertsOn } = fence;
-  const knownState = fence.lastInside ? "inside" : "outside";
-  const state = hasDevicePosition ? knownState : "unknown";
+  const notInsideState = hasUsableFix ? "outside" : "unknown";
+  const state = fence.lastInside ? "inside" : notInsideState;
   const openEditor = (): void => navigation.navigate("FenceEditor", { deviceId, fenceId: id });
   return (
     <>
