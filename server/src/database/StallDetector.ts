@@ -60,7 +60,8 @@ export class StallDetector {
       for (const connection of this.connections) connection.sampleByteCount();
       await sleep(CHECK_INTERVAL_MS, undefined, { ref: false });
       const connections = [...this.connections];
-      if (connections.some(({ isWaiting }) => isWaiting)) await this.probeBackends(connections);
+      if (this.orphanedNames.size > 0 || connections.some(({ isWaiting }) => isWaiting))
+        await this.probeBackends(connections);
     }
   }
 

@@ -2,8 +2,9 @@ import { MAX_REPORTS_PER_REQUEST, type RejectionCode } from "@hereabouts/contrac
 import { ApiError } from "../http/ApiError";
 import type { ParsedReport } from "./parseReport";
 
-/** The reports that were not stored, with the cause. */
-export type Rejections = Map<ParsedReport, RejectionCode>;
+/** The reports that were not stored, with the cause. The queue retries those with DEVICE_LOCKED. */
+export type Rejections = Map<ParsedReport, RejectionCode | "DEVICE_LOCKED">;
+type FinalRejections = Map<ParsedReport, RejectionCode>;
 
 /** Limit on queued and in-flight reports for a request without alarms. */
 export const QUEUE_CAPACITY = 20 * MAX_REPORTS_PER_REQUEST;
@@ -11,11 +12,12 @@ const BATCH_SIZE = 500;
 /** Concurrent transactions per priority level. Fewer run below a full batch, so that more requests share each one. */
 const MAX_FULL_BATCH_TRANSACTIONS = 4;
 const MAX_PARTIAL_BATCH_TRANSACTIONS = 2;
+const LOCK_RETRY_DELAY_MS = 10;
 
 interface PendingRequest {
   remainingCount: number;
-  rejections: Rejections;
-  resolve(rejections: Rejections): void;
+  rejections: FinalRejections;
+  resolve(rejections: FinalRejections): void;
   reject(error: unknown): void;
 }
 
@@ -52,7 +54,7 @@ export class IngestQueue {
    * Resolves after all `reports` are committed, or throws UNAVAILABLE if the queue is full. The capacity doubles for a
    * request with an alarm and triples for one with only alarms. The alarms of a refused request are submitted alone.
    */
-  async submitReports(reports: ParsedReport[]): Promise<Rejections> {
+  async submitReports(reports: ParsedReport[]): Promise<FinalRejections> {
     if (reports.length === 0) return new Map();
     const alarmReports = reports.filter((report) => report.alarms.length > 0);
     const capacityFactor = 1 + Number(alarmReports.length > 0) + Number(alarmReports.length === reports.length);
@@ -62,23 +64,23 @@ export class IngestQueue {
     }
     return new Promise((resolve, reject) => {
       const request: PendingRequest = { remainingCount: reports.length, rejections: new Map(), resolve, reject };
-      for (const report of reports) this.enqueueEntry({ report, request });
+      for (const report of reports) this.getTrackerQueue(report).push({ report, request });
+      this.pendingReportCount += reports.length;
       this.scheduleDispatch();
     });
   }
 
-  private enqueueEntry(entry: QueueEntry): void {
-    const { trackerKey, alarms } = entry.report;
+  /** Returns the queued entries of a report's tracker, after moving them to the alarm level if it has an alarm. */
+  private getTrackerQueue({ trackerKey, alarms }: ParsedReport): QueueEntry[] {
     const alarmEntries = this.alarmLevel.entriesByTracker.get(trackerKey);
     const entries = alarmEntries ?? this.routineLevel.entriesByTracker.get(trackerKey) ?? [];
-    entries.push(entry);
-    this.pendingReportCount += 1;
     if (alarmEntries || alarms.length > 0) {
       this.routineLevel.entriesByTracker.delete(trackerKey);
       this.alarmLevel.entriesByTracker.set(trackerKey, entries);
     } else {
       this.routineLevel.entriesByTracker.set(trackerKey, entries);
     }
+    return entries;
   }
 
   /** Defers the dispatch, so that all requests of one event loop iteration share a batch. */
@@ -112,10 +114,16 @@ export class IngestQueue {
 
   private async runBatch(level: PriorityLevel, batch: QueueEntry[]): Promise<void> {
     level.transactionCount += 1;
+    const deferredEntries: QueueEntry[] = [];
     try {
       const rejections = await this.ingestBatch(batch.map((entry) => entry.report));
-      for (const { report, request } of batch) {
+      for (const entry of batch) {
+        const { report, request } = entry;
         const code = rejections.get(report);
+        if (code === "DEVICE_LOCKED") {
+          deferredEntries.push(entry);
+          continue;
+        }
         if (code) request.rejections.set(report, code);
         request.remainingCount -= 1;
         if (request.remainingCount === 0) request.resolve(request.rejections);
@@ -124,8 +132,22 @@ export class IngestQueue {
       for (const { request } of batch) request.reject(error);
     }
     for (const { report } of batch) this.inFlightTrackers.delete(report.trackerKey);
-    this.pendingReportCount -= batch.length;
+    this.pendingReportCount -= batch.length - deferredEntries.length;
+    if (deferredEntries.length > 0) this.deferEntries(deferredEntries);
     level.transactionCount -= 1;
     this.scheduleDispatch();
+  }
+
+  /** Queues `entries` again after a delay, ahead of the newer entries of their trackers. */
+  private deferEntries(entries: QueueEntry[]): void {
+    const newerEntries = entries.flatMap(({ report }) => this.getTrackerQueue(report).splice(0));
+    for (const entry of [...entries, ...newerEntries]) {
+      this.inFlightTrackers.add(entry.report.trackerKey);
+      this.getTrackerQueue(entry.report).push(entry);
+    }
+    setTimeout(() => {
+      for (const { report } of entries) this.inFlightTrackers.delete(report.trackerKey);
+      this.scheduleDispatch();
+    }, LOCK_RETRY_DELAY_MS);
   }
 }

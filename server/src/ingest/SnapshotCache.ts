@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import type { Database } from "../database/connection";
 import { loadDeviceSnapshots, type DeviceSnapshot } from "./deviceSnapshots";
-import type { LockedDevice } from "./lockTrackerDevices";
+import type { DeviceLock } from "./lockTrackerDevices";
 
 /** A device and each of its fences count as one object. */
 const MAX_CACHED_OBJECTS = 200_000;
@@ -21,7 +21,7 @@ export class SnapshotCache {
   async acquireSnapshots(
     transaction: Database,
     transactionId: string,
-    devices: LockedDevice[],
+    devices: DeviceLock[],
   ): Promise<Map<string, DeviceSnapshot>> {
     const snapshots = new Map<string, DeviceSnapshot>();
     const staleIds: string[] = [];

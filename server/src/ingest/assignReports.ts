@@ -22,21 +22,24 @@ export async function assignReports(
   reports: ParsedReport[],
 ): Promise<ReportAssignment> {
   const listKeys = (items: ParsedReport[]): string[] => [...new Set(items.map((report) => report.trackerKey))];
-  const { transactionId, lockedDevices } = await lockTrackerDevices(transaction, listKeys(reports));
+  const { transactionId, devices } = await lockTrackerDevices(transaction, listKeys(reports));
+  const lockedDevices = devices.filter(({ version }) => version !== null);
+  const contendedKeys = new Set(devices.filter(({ version }) => version === null).map(({ key }) => key));
   const devicesById = await cache.acquireSnapshots(transaction, transactionId, lockedDevices);
   const devicesByKey = new Map(lockedDevices.map(({ key, id }) => [key, devicesById.get(id)]));
 
   const reportsByDevice = new Map<DeviceSnapshot, ParsedReport[]>();
+  const rejections: Rejections = new Map();
   const rejectedReports: ParsedReport[] = [];
   for (const report of reports) {
     const device = devicesByKey.get(report.trackerKey);
-    if (!device || precedesReclaim(report, device)) rejectedReports.push(report);
+    if (contendedKeys.has(report.trackerKey)) rejections.set(report, "DEVICE_LOCKED");
+    else if (!device || precedesReclaim(report, device)) rejectedReports.push(report);
     else if (reportsByDevice.has(device)) reportsByDevice.get(device)?.push(report);
     else reportsByDevice.set(device, [report]);
   }
 
   const registeredKeys = await findRegisteredTrackers(transaction, listKeys(rejectedReports));
-  const rejections: Rejections = new Map();
   for (const report of rejectedReports) {
     rejections.set(report, registeredKeys.has(report.trackerKey) ? "TRACKER_NOT_CLAIMED" : "TRACKER_NOT_FOUND");
   }

@@ -43,13 +43,31 @@ test("two servers given the same report at once store each of its alerts once", 
   await createOccupiedFence();
   const report = { ts: scenario.getTimestamp(), fix: createFixAtDistance(900), batteryPct: 5, alarms: ["sos"] };
   const requests = await server.context.db.transaction().execute(async (transaction) => {
-    await lockDevices(transaction, [scenario.device.id]);
+    // One server holds the device's lock and waits for the table, while the other retries the device's lock.
+    await sql`LOCK TABLE fixes IN SHARE MODE`.execute(transaction);
     const blockedRequests = [scenario.postBatch(report), replicaScenario.postBatch(report)];
-    await waitForBlockedQueries(2);
+    await waitForBlockedQueries(1);
     return blockedRequests;
   });
   await Promise.all(requests);
   expect((await scenario.listAlertTypes()).sort()).toEqual(["fenceExit", "lowBattery", "sos"]);
+});
+
+test("a locked device delays no other device of its batch, and its reports keep their order", async () => {
+  const otherScenario = await ReportScenario.create(server, owner);
+  const requests = await server.context.db.transaction().execute(async (transaction) => {
+    await lockDevices(transaction, [scenario.device.id]);
+    const deferredRequests = [];
+    for (const batteryPct of [80, 70]) {
+      deferredRequests.push(scenario.postBatch({ batteryPct }, { imei: otherScenario.device.imei, batteryPct }));
+      await expect.poll(() => otherScenario.getDevice()).toMatchObject({ batteryPct });
+    }
+    await otherScenario.postReports({ alarms: ["sos"] });
+    expect(await otherScenario.listAlertTypes()).toEqual(["sos"]);
+    return deferredRequests;
+  });
+  expect(await Promise.all(requests)).toMatchObject([{ acceptedCount: 2 }, { acceptedCount: 2 }]);
+  expect(await scenario.getDevice()).toMatchObject({ batteryPct: 70 });
 });
 
 test("a server sees the state that another server wrote", async () => {
@@ -82,12 +100,11 @@ test("a report that waits for the removal of its device leaves no data", async (
     { ts: scenario.getTimestamp(-30), ...values },
   );
   const [removal, request] = await server.context.db.transaction().execute(async (transaction) => {
-    await lockDevices(transaction, [scenario.device.id]);
+    // The removal holds the device's lock while it waits for this table.
+    await sql`LOCK TABLE memberships IN SHARE MODE`.execute(transaction);
     const blockedRemoval = scenario.removeDevice();
     await waitForBlockedQueries(1);
-    const blockedRequest = scenario.postBatch(values);
-    await waitForBlockedQueries(2);
-    return [blockedRemoval, blockedRequest];
+    return [blockedRemoval, scenario.postBatch(values)];
   });
   await removal;
   expect(await request).toMatchObject({ rejectedReports: [{ code: "TRACKER_NOT_CLAIMED" }] });

@@ -3,16 +3,16 @@ import type { Database } from "../database/connection";
 import { encodeArray } from "./bulkSql";
 import { PROTOCOL_KEY_PREFIX } from "./parseReport";
 
-export interface LockedDevice {
+export interface DeviceLock {
   key: string;
   id: string;
-  /** The id of the transaction that last wrote the device's state row. */
-  version: string;
+  /** The id of the transaction that last wrote the device's state row, or null if another transaction holds its lock. */
+  version: string | null;
 }
 
 interface LockResult {
   transactionId: string;
-  lockedDevices: LockedDevice[];
+  devices: DeviceLock[];
 }
 
 /** Returns a SELECT of each key with its IMEI. It omits an unknown protocolDeviceId, but not an unknown IMEI. */
@@ -29,19 +29,23 @@ function selectImeis(trackerKeys: string[]): RawBuilder<unknown> {
 }
 
 /**
- * Finds the devices of the claimed trackers among `trackerKeys` and takes their locks, in the order of lockDevices.
+ * Finds the devices of the claimed trackers among `trackerKeys` and takes those of their locks that are free.
  * The same round trip makes the planner prefer index lookups to table scans for the rest of the transaction.
+ * OFFSET 0 keeps it from repeating the id lookup for the outer condition.
  */
 export async function lockTrackerDevices(transaction: Database, trackerKeys: string[]): Promise<LockResult> {
   const { rows } = await sql<LockResult>`
-    SELECT pg_current_xact_id()::xid AS transaction_id, coalesce(json_agg(device), '[]') AS locked_devices,
-      set_config('jit', 'off', true) AS jit, set_config('random_page_cost', '1', true) AS random_page_cost
+    SELECT pg_current_xact_id()::xid AS transaction_id, coalesce(json_agg(device), '[]') AS devices,
+      set_config('random_page_cost', '1', true) AS random_page_cost
     FROM (
       SELECT key, id, version
       FROM (
-        SELECT key, (SELECT id FROM devices WHERE imei = input.imei) FROM (${selectImeis(trackerKeys)}) AS input ORDER BY id
-      ) AS claim,
-      LATERAL (SELECT xmin AS version FROM device_states WHERE device_id = id FOR NO KEY UPDATE) AS state
+        SELECT key, (SELECT id FROM devices WHERE imei = input.imei) FROM (${selectImeis(trackerKeys)}) AS input ORDER BY id OFFSET 0
+      ) AS claim
+      LEFT JOIN LATERAL (
+        SELECT xmin AS version FROM device_states WHERE device_id = id FOR NO KEY UPDATE SKIP LOCKED
+      ) AS state ON true
+      WHERE id IS NOT NULL
     ) AS device`.execute(transaction);
   return rows[0] as LockResult;
 }
