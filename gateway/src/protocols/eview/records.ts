@@ -42,10 +42,17 @@ function decodeStatus(items: Item[]): DecodedReport | undefined {
   };
 }
 
-/** An alarm is a separate report, because its own time, not the record's, identifies it across resends. */
+/**
+ * An alarm that has the time of `record` is added to it, so that the frame's acknowledgement waits for no routine
+ * report. Any other is returned as a separate report, because its own time identifies it across resends.
+ */
 function decodeAlarmReports(value: Buffer, record: DecodedReport = {}): DecodedReport[] {
   const alarms = decodeAlarms(value);
   const ts = readTimestamp(value, 4) ?? record.ts;
+  if (alarms.length > 0 && record.ts && ts === record.ts) {
+    record.alarms = [...(record.alarms ?? []), ...alarms];
+    return [];
+  }
   const isFixCurrent = Math.abs(Date.parse(ts ?? "") - Date.parse(record.ts ?? "")) <= MAX_ALARM_FIX_OFFSET_MS;
   return alarms.length > 0 ? [{ ts, alarms, fix: isFixCurrent ? record.fix : undefined }] : [];
 }
