@@ -93,7 +93,7 @@ export const SEED_DEVICES: SeedDevice[] = [
     updateIntervalSec: 60,
     sosContacts: [],
     memberRoles: ["manager", "viewer"],
-    home: { lat: 37.7617, lng: -122.4472 },
+    home: { lat: 37.7617, lng: -122.4469 },
     away: STADIUM,
     isRoaming: false,
     restingHeartRate: 64,
