@@ -59,7 +59,6 @@ export const trackerSchema = z.object({
 export type Tracker = z.infer<typeof trackerSchema>;
 
 export const trackerListSchema = z.object({ trackers: z.array(trackerSchema) });
-export type TrackerList = z.infer<typeof trackerListSchema>;
 
 export const gatewayCommandSchema = z
   .object({ id: idSchema, imei: z.string(), protocolDeviceId: z.string() })

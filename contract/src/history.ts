@@ -34,7 +34,6 @@ export const fixHistoryQuerySchema = historyRangeSchema.safeExtend({
   /** Defaults to MAX_HISTORY_FIXES. */
   maxFixCount: z.coerce.number().int().min(2).max(MAX_HISTORY_FIXES).optional(),
 });
-export type FixHistoryQuery = z.infer<typeof fixHistoryQuerySchema>;
 
 export const fixHistorySchema = z.object({
   fixes: z.array(fixSchema),

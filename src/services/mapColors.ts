@@ -1,4 +1,4 @@
-const lightColors = {
+const LIGHT_COLORS = {
   land: "#f1f0ec",
   park: "#dbe8d2",
   water: "#c5dbe8",
@@ -8,11 +8,11 @@ const lightColors = {
   label: "#66666e",
 };
 
-export type MapColors = typeof lightColors;
+export type MapColors = typeof LIGHT_COLORS;
 
 /** Muted colours of the base map, against which markers, fences and routes stand out. */
 export const MAP_COLORS: Record<"light" | "dark", MapColors> = {
-  light: lightColors,
+  light: LIGHT_COLORS,
   dark: {
     land: "#1b1b1e",
     park: "#1a271e",

@@ -1,4 +1,4 @@
-const lightColors = {
+const LIGHT_COLORS = {
   page: "#fafaf8",
   card: "#ffffff",
   inset: "#f2f2f0",
@@ -27,14 +27,14 @@ const lightColors = {
   translucentCard: "#ffffffd9",
 };
 
-export type ColorRole = keyof typeof lightColors;
+export type ColorRole = keyof typeof LIGHT_COLORS;
 
 export interface Theme {
   scheme: "light" | "dark";
   colors: Record<ColorRole, string>;
 }
 
-export const lightTheme: Theme = { scheme: "light", colors: lightColors };
+export const lightTheme: Theme = { scheme: "light", colors: LIGHT_COLORS };
 
 export const darkTheme: Theme = {
   scheme: "dark",
@@ -77,7 +77,7 @@ export const emergencyTheme: Theme = {
   scheme: "dark",
   colors: {
     ...darkTheme.colors,
-    page: lightColors.danger,
+    page: LIGHT_COLORS.danger,
     card: "#9f1239",
     inset: "#881337",
     text: "#ffffff",

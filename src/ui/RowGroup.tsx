@@ -2,14 +2,14 @@ import { createStyleHook, sizes, spacing } from "@/theme";
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "./Card";
-import { SectionLabel } from "./SectionLabel";
+import { SectionHeading } from "./SectionHeading";
 
 /** An outlined card of rows with separators, under an optional section label. */
 export function RowGroup({ label, children }: { label?: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {!!label && <SectionLabel label={label} />}
+      {!!label && <SectionHeading label={label} />}
       <Card style={styles.card}>
         {Children.toArray(children)
           .filter(isValidElement)

@@ -94,12 +94,6 @@ export class TrackerSimulator extends EventEmitter<SimulatorEvents> implements T
     this.writeFrame(this.codec.encodeLocation(this.takeSample(fix)));
   }
 
-  /** Sets `batteryPct` and reports it in a location frame without a fix. */
-  sendBatteryLevel(batteryPct: number): void {
-    this.batteryPct = batteryPct;
-    this.writeFrame(this.codec.encodeLocation(this.takeSample()));
-  }
-
   sendSos(fix?: SimulatedFix): void {
     this.raiseAlarm("sos", fix);
   }

@@ -48,7 +48,7 @@ export function useTimeline(deviceId: string, range: HistoryRange): UseQueryResu
 /** Returns the replay of `track`, which pauses when it is replaced or its screen loses focus. */
 export function useReplay(track: Track | undefined): Replay | null {
   const replay = useMemo(() => createReplay(track ?? []), [track]);
-  useFocusEffect(useCallback(() => () => replay?.pause(), [replay]));
+  useFocusEffect(useCallback(() => () => replay?.stopPlayback(), [replay]));
   return replay;
 }
 

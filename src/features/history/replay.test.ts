@@ -48,15 +48,15 @@ test("the playback of 90 days spends most of its time on a 5-minute walk, ends, 
   const walkStartMs = Date.UTC(2027, 0, 1);
   const walk = [0, 300, 0].map((distanceM, index) => createPoint(walkStartMs + index * 2.5 * MINUTE_MS, distanceM));
   const track = [createPoint(walkStartMs - 45 * DAY_MS, 0), ...walk, createPoint(walkStartMs + 45 * DAY_MS, 0)];
-  const { store, play, period } = createReplay(track);
+  const { store, startPlayback, period } = createReplay(track);
   const distancesM = [];
   store.subscribe(({ timeMs }) => distancesM.push(getDistanceM(HOME_POSITION, sampleTrack(track, timeMs).position)));
-  play();
+  startPlayback();
   vi.advanceTimersByTime(5 * SECOND_MS);
   expect(store.getState()).toMatchObject({ isPlaying: false, timeMs: period.toMs });
   expect(vi.getTimerCount()).toBe(0);
   expect(distancesM.filter((distanceM) => distanceM > 1).length / distancesM.length).toBeGreaterThan(0.5);
-  play();
+  startPlayback();
   expect(store.getState()).toMatchObject({ isPlaying: true, timeMs: period.fromMs });
 });
 

@@ -17,8 +17,8 @@ export interface Replay {
   period: Period;
   movements: Period[];
   store: StoreApi<ReplayState>;
-  play(): void;
-  pause(): void;
+  startPlayback(): void;
+  stopPlayback(): void;
   /** Pauses at `timeMs`. `focusedPeriod` defaults to the whole track. */
   seekTo(timeMs: number, focusedPeriod?: Period): void;
 }
@@ -61,7 +61,7 @@ export function createReplay(track: Track): Replay | null {
   const store = createStore<ReplayState>(() => ({ timeMs: period.fromMs, isPlaying: false, focusedPeriod: period }));
   let frameTimer: ReturnType<typeof setInterval> | undefined;
 
-  function pause(): void {
+  function stopPlayback(): void {
     clearInterval(frameTimer);
     store.setState({ isPlaying: false });
   }
@@ -70,19 +70,19 @@ export function createReplay(track: Track): Replay | null {
     const state = store.getState();
     const timeMs = playbackScale.invert(playbackScale(state.timeMs) + FRAME_INTERVAL_MS);
     store.setState({ timeMs, focusedPeriod: movements.find(({ toMs }) => toMs > timeMs) ?? period });
-    if (timeMs >= period.toMs) pause();
+    if (timeMs >= period.toMs) stopPlayback();
   }
 
-  function play(): void {
+  function startPlayback(): void {
     clearInterval(frameTimer);
     frameTimer = setInterval(advanceFrame, FRAME_INTERVAL_MS);
     store.setState(({ timeMs }) => ({ isPlaying: true, timeMs: timeMs < period.toMs ? timeMs : period.fromMs }));
   }
 
   function seekTo(timeMs: number, focusedPeriod = period): void {
-    pause();
+    stopPlayback();
     store.setState({ timeMs: clampValue(timeMs, period.fromMs, period.toMs), focusedPeriod });
   }
 
-  return { track, period, movements, store, play, pause, seekTo };
+  return { track, period, movements, store, startPlayback, stopPlayback, seekTo };
 }

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { evaluateSafety } from "./evaluateSafety";
 import { getResultDefinition } from "./safetyResults";
 
-function listUnpassedResults({ device, check, alertPrefs, ...overrides }) {
+function listNonPassingResults({ device, check, alertPrefs, ...overrides }) {
   return evaluateSafety({
     device: { updateIntervalSec: 60, batteryPct: 80, lowBatteryPct: 20, voicePlan: true, ...device },
     check: {
@@ -53,6 +53,6 @@ test.each([
   [{ alertPrefs: { fenceEnter: false } }, []],
   [{ check: { reachableMemberCount: 1 } }, ["someMembersReachable"]],
   [{ check: { reachableMemberCount: 0 } }, ["noMemberReachable"]],
-])("inputs %j give the unpassed results %j", (overrides, expectedResults) => {
-  expect(listUnpassedResults(overrides)).toEqual(expectedResults);
+])("inputs %j give the nonPassing results %j", (overrides, expectedResults) => {
+  expect(listNonPassingResults(overrides)).toEqual(expectedResults);
 });

@@ -1,6 +1,6 @@
 import { useAgeText } from "@/i18n/timeHooks";
 import { spacing } from "@/theme";
-import { Badge, Inline, ProgressRing, SummaryCard, Text } from "@/ui";
+import { Badge, Inline, RingGauge, SummaryCard, Text } from "@/ui";
 import { MAX_FENCE_ACCURACY_M, type Device } from "@hereabouts/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -42,7 +42,7 @@ export function DeviceSummary({ device }: { device: Device }): ReactNode {
         </Inline>
       </View>
       <Inline style={styles.figures}>
-        <ProgressRing
+        <RingGauge
           fraction={(batteryPct ?? 0) / 100}
           value={batteryPct === null ? "–" : t("common.units.percent", { value: String(batteryPct) })}
           label={t("devices.summary.battery")}

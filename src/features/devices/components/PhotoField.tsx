@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { DeviceProfile } from "../formSchemas";
 import type { PhotoChange } from "../hooks";
-import { pickPhoto } from "../pickPhoto";
+import { selectPhoto } from "../selectPhoto";
 import { DeviceAvatar } from "./DeviceAvatar";
 
 interface PhotoFieldProps {
@@ -20,7 +20,7 @@ interface PhotoFieldProps {
 export function PhotoField({ savedPhotoUrl = null, photo, onChange }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const name = useWatch<DeviceProfile, "name">({ name: "name" });
-  const selection = useMutation({ mutationFn: pickPhoto, onSuccess: (uri) => uri && onChange(uri) });
+  const selection = useMutation({ mutationFn: selectPhoto, onSuccess: (uri) => uri && onChange(uri) });
   const photoUrl = photo === undefined ? savedPhotoUrl : null;
   const hasPhoto = Boolean(photo ?? photoUrl);
   return (

@@ -46,7 +46,7 @@ function ReplayButtons({ replay }: { replay: Replay }): ReactNode {
         icon={isPlaying ? "pause" : "play"}
         accessibilityLabel={t(isPlaying ? "history.replay.pause" : "history.replay.play")}
         isDisabled={period.fromMs === period.toMs}
-        onPress={isPlaying ? replay.pause : replay.play}
+        onPress={isPlaying ? replay.stopPlayback : replay.startPlayback}
       />
       <IconButton
         variant="plain"

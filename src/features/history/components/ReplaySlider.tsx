@@ -51,7 +51,7 @@ export function ReplaySlider({ replay }: { replay: Replay }): ReactNode {
         maximumValue={STEP_COUNT}
         step={1}
         isDisabled={durationMs === 0}
-        onSlidingStart={replay.pause}
+        onSlidingStart={replay.stopPlayback}
         onValueChange={(value) => replay.seekTo(period.fromMs + (durationMs * value) / STEP_COUNT)}
       />
       <AxisLabels replay={replay} />

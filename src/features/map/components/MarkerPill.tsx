@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 const POINTER_SIZE = 10;
-/** A marker has a fixed size. The device's chip and card show the same facts at the system text size. */
+/** A marker has a fixed size. The device's chip and card show the same details at the system text size. */
 const FIXED_TEXT_PROPS = { numberOfLines: 1, allowFontScaling: false };
 
 interface MarkerPillProps {
@@ -28,7 +28,7 @@ export function MarkerPill({ device, age, isOutdated, onPhotoDisplay }: MarkerPi
           <Text {...FIXED_TEXT_PROPS} variant="label">
             {device.name}
           </Text>
-          <View style={styles.facts}>
+          <View style={styles.details}>
             {device.batteryPct !== null && <BatteryIcon device={device} size="small" />}
             <Text
               {...FIXED_TEXT_PROPS}
@@ -61,7 +61,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.track,
     backgroundColor: colors.card,
   },
-  facts: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  details: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   pointer: {
     width: POINTER_SIZE,

@@ -17,13 +17,13 @@ import { getBatteryText } from "../batteryText";
 import { ActionTile } from "./ActionTile";
 import { MapCard, MapCardHeader } from "./MapCard";
 
-function PositionFacts({ device: { lastFix, lastSeenAt } }: { device: Device }): ReactNode {
+function PositionDetails({ device: { lastFix, lastSeenAt } }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const fixAge = useAgeText(lastFix?.ts);
   const reportAge = useAgeText(lastSeenAt);
   return (
     <View>
-      <Inline style={styles.facts}>
+      <Inline style={styles.details}>
         <Text variant="rowTitle">
           {fixAge ? t("devices.list.positionAge", { age: fixAge }) : t("devices.waitingForFirstPosition")}
         </Text>
@@ -45,7 +45,7 @@ export function SelectedDeviceCard({ deviceId, onClose }: { deviceId: string; on
   return (
     <MapCard>
       <MapCardHeader title={device.name} leading={<DeviceAvatar device={device} />} onClose={onClose}>
-        <Inline style={styles.facts}>
+        <Inline style={styles.details}>
           <StatusBadge device={device} />
           {device.batteryPct !== null && (
             <View accessible role="img" aria-label={getBatteryText(device.batteryPct)} style={styles.battery}>
@@ -55,7 +55,7 @@ export function SelectedDeviceCard({ deviceId, onClose }: { deviceId: string; on
           )}
         </Inline>
       </MapCardHeader>
-      <PositionFacts device={device} />
+      <PositionDetails device={device} />
       <Inline style={styles.actions}>
         <CallAction device={device}>{(props) => <ActionTile {...props} isPrimary />}</CallAction>
         <OpenInMapsAction position={device.lastFix}>{(props) => <ActionTile {...props} />}</OpenInMapsAction>
@@ -71,7 +71,7 @@ export function SelectedDeviceCard({ deviceId, onClose }: { deviceId: string; on
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: spacing.xxs },
+  details: { rowGap: spacing.xxs },
   battery: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   actions: { alignItems: "stretch" },
 });

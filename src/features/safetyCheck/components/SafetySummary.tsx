@@ -1,13 +1,13 @@
 import { spacing } from "@/theme";
-import { Inline, ProgressRing, SummaryCard, Text } from "@/ui";
+import { Inline, RingGauge, SummaryCard, Text } from "@/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { filterResults, type SafetyResult } from "../safetyResults";
 import { TestAlertButton } from "./TestAlertButton";
 
-/** The verdict moves below the ring when it has less than this width. */
-const MIN_VERDICT_WIDTH = 150;
+/** The result moves below the ring when it has less than this width. */
+const MIN_RESULT_WIDTH = 150;
 
 export function SafetySummary({ results }: { results: SafetyResult[] }): ReactNode {
   const { t } = useTranslation();
@@ -15,14 +15,16 @@ export function SafetySummary({ results }: { results: SafetyResult[] }): ReactNo
   return (
     <SummaryCard>
       <Inline style={styles.summary}>
-        <ProgressRing
+        <RingGauge
           fraction={passedCount / results.length}
           value={t("safetyCheck.ringValue", { passed: String(passedCount), total: String(results.length) })}
           label={t("safetyCheck.ringLabel")}
         />
-        <View style={styles.verdict}>
+        <View style={styles.result}>
           <Text color="secondaryText">{t("safetyCheck.question")}</Text>
-          <Text variant="figure">{t("safetyCheck.verdict", { count: filterResults(results, "failed").length })}</Text>
+          <Text variant="figure">
+            {t("safetyCheck.failureCount", { count: filterResults(results, "failed").length })}
+          </Text>
         </View>
       </Inline>
       <TestAlertButton />
@@ -32,5 +34,5 @@ export function SafetySummary({ results }: { results: SafetyResult[] }): ReactNo
 
 const styles = StyleSheet.create({
   summary: { justifyContent: "center", gap: spacing.lg },
-  verdict: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_VERDICT_WIDTH, gap: spacing.xs },
+  result: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_RESULT_WIDTH, gap: spacing.xs },
 });

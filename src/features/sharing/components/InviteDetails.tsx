@@ -35,7 +35,7 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactNode {
   const revocation = useInviteRevocation(invite);
   const copying = useMutation({ mutationFn: () => setStringAsync(invite.code) });
   const sharing = useMutation({ mutationFn: shareImage });
-  const copyCode = (): void => copying.mutate();
+  const copyInviteCode = (): void => copying.mutate();
   const shareInvite = (): void =>
     imageRef.current?.toDataURL((pngBase64) => sharing.mutate({ pngBase64, title: t("sharing.invites.imageTitle") }));
   useAnnouncement(copying.data ? t("sharing.invites.copied") : undefined);
@@ -62,7 +62,7 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactNode {
       <Text color="secondaryText" isCentered>
         {t("sharing.invites.conditions", { email: invite.email })}
       </Text>
-      <ErrorNotice error={copying.error} onRetry={copyCode} />
+      <ErrorNotice error={copying.error} onRetry={copyInviteCode} />
       <ErrorNotice error={sharing.error} onRetry={shareInvite} />
       <View style={styles.actions}>
         <Inline>
@@ -70,7 +70,7 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactNode {
             variant="secondary"
             icon={copying.data ? "checkmark" : "copy-outline"}
             label={t(copying.data ? "sharing.invites.copied" : "sharing.invites.copy")}
-            onPress={copyCode}
+            onPress={copyInviteCode}
             style={styles.button}
           />
           <Button icon="share-outline" label={t("sharing.invites.share")} onPress={shareInvite} style={styles.button} />

@@ -12,7 +12,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** The ring has a fixed diameter, which limits the size of its text. */
 const MAX_FONT_SCALE = 1.2;
 
-interface ProgressRingProps {
+interface RingGaugeProps {
   /** From 0 to 1. */
   fraction: number;
   value: string;
@@ -20,7 +20,7 @@ interface ProgressRingProps {
   color?: ColorRole;
 }
 
-export function ProgressRing({ fraction, value, label, color = "accent" }: ProgressRingProps): ReactNode {
+export function RingGauge({ fraction, value, label, color = "accent" }: RingGaugeProps): ReactNode {
   const { colors } = useTheme();
   const circleProps = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
   return (

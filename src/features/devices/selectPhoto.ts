@@ -5,7 +5,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 const JPEG_QUALITY = 0.9;
 
 /** Returns the URI of a small, upright JPEG copy of the photo that the user picks, or null if they cancel. */
-export async function pickPhoto(): Promise<string | null> {
+export async function selectPhoto(): Promise<string | null> {
   // The system picker needs no permission.
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ["images"], allowsEditing: true, aspect: [1, 1] });
   if (!assets?.[0]) return null;

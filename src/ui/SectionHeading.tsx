@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "./Text";
 
-export function SectionLabel({ label }: { label: string }): ReactNode {
+export function SectionHeading({ label }: { label: string }): ReactNode {
   return (
     <Text role="heading" aria-level={2} variant="section" color="secondaryText" style={styles.label}>
       {label}
