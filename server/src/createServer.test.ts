@@ -54,3 +54,17 @@ test("the access log contains the route pattern instead of the path", async () =
   await expect.poll(() => server.logLines.join()).toContain('"route":"/devices/:id"');
   expect(server.logLines.join()).not.toContain(`/devices/${device.id}`);
 });
+
+test.each(["/healthz", "/devices", "/unknown"])("GET %s has the security headers", async (path) => {
+  const { headers } = await anonymousClient.sendRequest("GET", path);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    "cache-control": "no-store",
+    "x-content-type-options": "nosniff",
+    "content-security-policy": expect.stringContaining("default-src 'self'"),
+  });
+});
+
+test("a gateway token that differs only in its last character is refused", async () => {
+  const client = new ApiClient(server.url, `${server.gateway.token.slice(0, -1)}!`);
+  expect((await client.sendRequest("GET", "/gateway/commands")).status).toBe(401);
+});

@@ -31,7 +31,7 @@ export async function createServer(
   const context: ServerContext = { ...dependencies, pool, db, backgroundTasks };
   await migrateDatabase(db);
 
-  const app = await createHttpApp(context);
+  const app = createHttpApp(context);
   await registerPlugins?.(app);
   registerAuthentication(app, context);
   await registerOpenApi(app);

@@ -45,7 +45,7 @@ function setPhoto(
   });
 }
 
-export async function registerPhotoRoutes(app: HttpApp, context: ServerContext): Promise<void> {
+async function registerScopedRoutes(app: HttpApp, context: ServerContext): Promise<void> {
   const { db } = context;
   await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } });
 
@@ -84,4 +84,9 @@ export async function registerPhotoRoutes(app: HttpApp, context: ServerContext):
     { schema: { summary: "Delete a device's photo", params: idParamsSchema, response: { 200: deviceSchema } } },
     ({ session, params }) => setPhoto(context, session.userId, params.id, null),
   );
+}
+
+/** The scope keeps the multipart plugin's hooks off the other routes. */
+export async function registerPhotoRoutes(app: HttpApp, context: ServerContext): Promise<void> {
+  await app.register((scope) => registerScopedRoutes(scope.withTypeProvider(), context));
 }

@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import { MAX_JSON_BODY_BYTES, MINUTE_MS } from "@hereabouts/contract";
 import fastify, {
   LogController,
@@ -8,7 +7,9 @@ import fastify, {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from "fastify";
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import { ApiError } from "./ApiError";
 import { handleError } from "./errorHandler";
@@ -22,7 +23,7 @@ export type HttpApp = FastifyInstance<
 >;
 
 /** Returns a Fastify instance with validation, the error format, security headers and the access log. */
-export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
+export function createHttpApp(context: ServerContext): HttpApp {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
@@ -33,16 +34,23 @@ export async function createHttpApp(context: ServerContext): Promise<HttpApp> {
     requestTimeout: 2 * MINUTE_MS,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
+  // The type provider's serializer encodes, and only parsing is compiled. Both remove the fields that a schema omits.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (body) => JSON.stringify(compiledSchema.parse(body));
+  });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new ApiError("NOT_FOUND", `No ${request.method} route matches the path`);
   });
-  await app.register(helmet);
-  app.addHook("onRequest", (_request, reply, done) => {
+  // @fastify/helmet would rebuild this middleware for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook("onRequest", (request, reply, done) => {
     reply.header("cache-control", "no-store");
-    done();
+    // The security headers instruct browsers, which never call the gateway routes.
+    if (request.routeOptions.config.auth === "gateway") done();
+    else setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook("onResponse", (request, reply, done) => {
     const { url: route, config } = request.routeOptions;

@@ -22,6 +22,8 @@ export function registerIngestRoutes(app: HttpApp, context: ServerContext): void
     "/gateway/reports",
     {
       config: { auth: "gateway" },
+      // Saves creating a logger per request. Log lines of this route have no request id.
+      childLoggerFactory: (logger) => logger,
       schema: { summary: "Store tracker reports", body: bodySchema, response: { 200: ingestResultSchema } },
     },
     async ({ body }): Promise<IngestResult> => {
@@ -32,7 +34,8 @@ export function registerIngestRoutes(app: HttpApp, context: ServerContext): void
         );
       }
       const nowMs = context.clock.getNow().getTime();
-      const reports = body.reports.map((input) => parseReport(input, nowMs));
+      // The splice releases the raw reports, which would otherwise survive garbage collections until the commit.
+      const reports = body.reports.splice(0).map((input) => parseReport(input, nowMs));
       const rejections = await queue.submitReports(reports.filter((report) => report !== null));
       const rejectedReports: IngestResult["rejectedReports"] = [];
       reports.forEach((report, index) => {
