@@ -60,9 +60,14 @@ export type Tracker = z.infer<typeof trackerSchema>;
 
 export const trackerListSchema = z.object({ trackers: z.array(trackerSchema) });
 
-export const gatewayCommandSchema = z
-  .object({ id: idSchema, imei: z.string(), protocolDeviceId: z.string() })
-  .and(commandPayloadSchema);
+const commandAddressShape = { id: idSchema, imei: z.string(), protocolDeviceId: z.string() };
+const [intervalPayloadSchema, contactsPayloadSchema, fixRequestPayloadSchema] = commandPayloadSchema.options;
+/** An intersection would parse several times slower, and a gateway polls a whole fleet's commands every second. */
+export const gatewayCommandSchema = z.discriminatedUnion("kind", [
+  intervalPayloadSchema.extend(commandAddressShape),
+  contactsPayloadSchema.extend(commandAddressShape),
+  fixRequestPayloadSchema.extend(commandAddressShape),
+]);
 export type GatewayCommand = z.infer<typeof gatewayCommandSchema>;
 
 export const gatewayCommandListSchema = z.object({ commands: z.array(gatewayCommandSchema) });

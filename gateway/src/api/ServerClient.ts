@@ -15,6 +15,8 @@ import {
 import { Agent, request, type Dispatcher } from "undici";
 import { z } from "zod";
 
+const compiledCommandListSchema = z.compile(gatewayCommandListSchema);
+
 /** A response with a status other than 2xx. `code` is undefined if the body is not in the API's error format. */
 export class ResponseError extends Error {
   constructor(
@@ -49,7 +51,7 @@ export class ServerClient {
   }
 
   async fetchPendingCommands(): Promise<GatewayCommand[]> {
-    return (await this.sendRequest("GET", "commands", gatewayCommandListSchema)).commands;
+    return (await this.sendRequest("GET", "commands", compiledCommandListSchema)).commands;
   }
 
   async postCommandResult(commandId: string, result: CommandResult): Promise<void> {

@@ -6,6 +6,7 @@ import {
 } from "@hereabouts/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
+import { queryJsonRows } from "../ingest/bulkSql";
 import { serializeCommand } from "./commandEvents";
 import { getExpiryCutoff } from "./failExpiredCommands";
 
@@ -33,14 +34,12 @@ export async function listCommands(db: Database, deviceId: string, now: Date): P
 
 /** Returns the unexpired pending commands of all claimed trackers, oldest first. */
 export function listPendingCommands(db: Database, now: Date): Promise<GatewayCommand[]> {
-  return db
-    .selectFrom("commands")
-    .innerJoin("devices", "devices.id", "commands.deviceId")
-    .innerJoin("trackers", "trackers.imei", "devices.imei")
-    .select(["commands.id", "trackers.imei", "protocolDeviceId", "kind", "value"])
-    .where("state", "=", "pending")
-    .where("createdAt", ">", getExpiryCutoff(now))
-    .orderBy("sequenceNumber")
-    .$castTo<GatewayCommand>()
-    .execute();
+  return queryJsonRows(
+    db,
+    sql<GatewayCommand>`
+      SELECT commands.id, imei, protocol_device_id AS "protocolDeviceId", kind, value
+      FROM commands JOIN devices ON devices.id = device_id JOIN trackers USING (imei)
+      WHERE state = 'pending' AND created_at > ${getExpiryCutoff(now)}
+      ORDER BY sequence_number`,
+  );
 }
