@@ -52,7 +52,8 @@ export class ReportApplier {
     if (this.simultaneousFixes[0]?.tsMs !== tsMs) this.simultaneousFixes = lastFix?.tsMs === tsMs ? [lastFix] : [];
     const repeatedFix = this.simultaneousFixes.find((fix) => isSamePosition(fix, values));
     if (repeatedFix) return repeatedFix;
-    const fix = { tsMs: tsMs + this.simultaneousFixes.length, ...values };
+    const { lat, lng, accuracyM, speedKmh, source } = values;
+    const fix = { tsMs: tsMs + this.simultaneousFixes.length, lat, lng, accuracyM, speedKmh, source };
     this.simultaneousFixes.push(fix);
     return fix;
   }

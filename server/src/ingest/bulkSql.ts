@@ -19,11 +19,14 @@ function encodeFloatArray(values: Nullable<number>[]): Buffer {
   // Dimension count, null flag, element type, length, lower bound.
   const header = [1, 1, pg.types.builtins.FLOAT8, values.length, 1];
   const buffer = Buffer.allocUnsafe(4 * header.length + 12 * values.length);
+  const view = new DataView(buffer.buffer, buffer.byteOffset);
   let offset = 0;
   for (const field of header) offset = buffer.writeInt32BE(field, offset);
   for (const value of values) {
-    offset = buffer.writeInt32BE(typeof value === "number" ? 8 : -1, offset);
-    if (typeof value === "number") offset = buffer.writeDoubleBE(value, offset);
+    const byteCount = typeof value === "number" ? 8 : 0;
+    view.setInt32(offset, byteCount || -1);
+    if (typeof value === "number") view.setFloat64(offset + 4, value);
+    offset += 4 + byteCount;
   }
   return buffer.subarray(0, offset);
 }
@@ -68,12 +71,17 @@ export function buildUpdate<Row>(
   return sql`UPDATE ${target} FROM ${buildInputTable(rows, columns)} WHERE ${sql.raw(`${table}.${key} = input.${key}`)}`;
 }
 
-/** Executes `statements` in one round trip. No statement sees the rows that another one writes. */
-export async function executeWrites(db: Database, statements: (RawBuilder<unknown> | null)[]): Promise<void> {
+/** Executes `statements` and `query` in one round trip, unless all `statements` are null. None sees another's rows. */
+export async function executeWrites(
+  db: Database,
+  query: RawBuilder<unknown>,
+  statements: (RawBuilder<unknown> | null)[],
+): Promise<void> {
   const expressions = statements
     .filter((statement) => statement !== null)
     .map((statement, index) => sql`${sql.raw(`write_${index}`)} AS (${statement})`);
-  if (expressions.length > 0) await sql`WITH ${sql.join(expressions)} SELECT`.execute(db);
+  // The plugins would copy every node of the statement.
+  if (expressions.length > 0) await sql`WITH ${sql.join(expressions)} ${query}`.execute(db.withoutPlugins());
 }
 
 /** Returns the timestamptz `column` in milliseconds since the epoch. */

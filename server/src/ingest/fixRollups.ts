@@ -1,31 +1,31 @@
 import { fixSourceSchema, MINUTE_MS, type Fix, type FixSource } from "@hereabouts/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
+import { selectEpochMs } from "./bulkSql";
+import { roundToHundredths } from "./parseReport";
 
 /** A complete fix, with its time in milliseconds since the epoch. */
 export type TimedFix = Omit<Fix, "id" | "deviceId" | "ts"> & { tsMs: number };
 
 export const ROLLUP_BUCKET_MS = 15 * MINUTE_MS;
 
-/** A packed fix is tsMs, lat, lng, accuracyM and speedKmh (NaN for null) as big-endian doubles, then source's initial. */
-const PACKED_FIX_BYTES = 41;
+/** A packed fix is tsMs, lat and lng as doubles, accuracyM and speedKmh (NaN for null) as floats, and source's initial. */
+const PACKED_FIX_BYTES = 33;
 const SOURCE_BY_INITIAL = new Map(fixSourceSchema.options.map((source) => [source.charCodeAt(0), source]));
-// The cast through text widens the real 12.3 to 12.3 instead of 12.300000190734863.
 const PACKED_FIXES_AGGREGATE = sql`string_agg(
-  float8send((extract(epoch FROM ts) * 1000)::float8) || float8send(lat) || float8send(lng)
-    || float8send(accuracy_m::text::float8) || float8send(coalesce(speed_kmh::text, 'NaN')::float8)
-    || left(source, 1)::bytea,
+  float8send(${selectEpochMs("ts")}) || float8send(lat) || float8send(lng)
+    || float4send(accuracy_m) || float4send(coalesce(speed_kmh, 'NaN')) || charsend(source::"char"),
   '' ORDER BY ts)`;
 
-function unpackFix(buffer: Buffer, offset: number): TimedFix {
-  const speedKmh = buffer.readDoubleBE(offset + 32);
+function unpackFix(view: DataView, offset: number): TimedFix {
+  const speedKmh = view.getFloat32(offset + 28);
   return {
-    tsMs: buffer.readDoubleBE(offset),
-    lat: buffer.readDoubleBE(offset + 8),
-    lng: buffer.readDoubleBE(offset + 16),
-    accuracyM: buffer.readDoubleBE(offset + 24),
-    speedKmh: Number.isNaN(speedKmh) ? null : speedKmh,
-    source: SOURCE_BY_INITIAL.get(buffer.readUInt8(offset + 40)) as FixSource,
+    tsMs: view.getFloat64(offset),
+    lat: view.getFloat64(offset + 8),
+    lng: view.getFloat64(offset + 16),
+    accuracyM: roundToHundredths(view.getFloat32(offset + 24)),
+    speedKmh: Number.isNaN(speedKmh) ? null : roundToHundredths(speedKmh),
+    source: SOURCE_BY_INITIAL.get(view.getUint8(offset + 32)) as FixSource,
   };
 }
 
@@ -100,9 +100,8 @@ export async function readRawFixes(db: Database, deviceId: string, from: Date, t
 function unpackRows(rows: { packedFixes: Buffer }[]): TimedFix[] {
   const fixes: TimedFix[] = [];
   for (const { packedFixes } of rows) {
-    for (let offset = 0; offset < packedFixes.length; offset += PACKED_FIX_BYTES) {
-      fixes.push(unpackFix(packedFixes, offset));
-    }
+    const view = new DataView(packedFixes.buffer, packedFixes.byteOffset);
+    for (let offset = 0; offset < packedFixes.length; offset += PACKED_FIX_BYTES) fixes.push(unpackFix(view, offset));
   }
   return fixes;
 }

@@ -3,7 +3,7 @@ import { createCommands } from "../commands/createCommands";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { createPartitions, findTableWithoutPartition, type PartitionedTable } from "../database/partitions";
-import { startPushDelivery } from "../push/sendDuePushes";
+import { startAlertDelivery } from "../push/sendDuePushes";
 import { assignReports, type ReportAssignment } from "./assignReports";
 import { createBatchChanges, listRowTimesMs, type BatchChanges } from "./batchChanges";
 import { correctAlertPositions } from "./correctAlertPositions";
@@ -12,7 +12,6 @@ import type { Rejections } from "./IngestQueue";
 import { listReportCommands } from "./listReportCommands";
 import { loadAlarmHistories } from "./loadAlarmHistories";
 import type { ParsedReport } from "./parseReport";
-import { publishReportEvents } from "./publishReportEvents";
 import { ReportApplier } from "./ReportApplier";
 import type { SnapshotCache } from "./SnapshotCache";
 import { writeReportData } from "./writeReportData";
@@ -29,7 +28,6 @@ async function storeReports(
   }
   await writeReportData(transaction, changes);
   await refreshFixRollups(transaction, changes.dueRollups);
-  await publishReportEvents(transaction, changes);
   await createAlerts(transaction, changes.alerts, now);
   await correctAlertPositions(transaction, changes.delayedFixes);
   await createCommands(transaction, await listReportCommands(transaction, changes), now);
@@ -51,7 +49,7 @@ export async function ingestBatch(
         await storeReports(transaction, assignment.reportsByDevice, changes, clock.getNow());
         return assignment.rejections;
       });
-      if (changes.alerts.length > 0) startPushDelivery(context);
+      startAlertDelivery(context, changes.alerts);
       return rejections;
     } catch (error) {
       const table = findTableWithoutPartition(error);

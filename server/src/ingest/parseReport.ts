@@ -62,7 +62,7 @@ const reportPartsSchema = z.compile(
 );
 
 /** Rounds to the precision that a real column returns unchanged. This also prevents underflow in that column. */
-function roundToHundredths(value: number): number {
+export function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;
 }
 

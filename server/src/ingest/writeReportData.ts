@@ -1,6 +1,8 @@
 import type { Database } from "../database/connection";
+import { buildNotifyQuery } from "../stream/publishChanges";
 import type { BatchChanges } from "./batchChanges";
 import { buildInsert, buildUpdate, executeWrites, type ColumnSource } from "./bulkSql";
+import { listReportEvents } from "./listReportEvents";
 
 export const FIX_COLUMNS: Record<string, ColumnSource<BatchChanges["fixes"][number]>> = {
   device_id: ["uuid", (row) => row.deviceId],
@@ -12,9 +14,9 @@ export const FIX_COLUMNS: Record<string, ColumnSource<BatchChanges["fixes"][numb
   source: ["text", (row) => row.fix.source],
 };
 
-/** Writes the fixes, readings, alarm receipts, device states and fence states of `changes` in one statement. */
+/** Writes the fixes, readings, alarm receipts and states of `changes`, and publishes the states, in one statement. */
 export function writeReportData(transaction: Database, changes: BatchChanges): Promise<void> {
-  return executeWrites(transaction, [
+  return executeWrites(transaction, buildNotifyQuery(listReportEvents(changes)), [
     buildInsert("fixes", changes.fixes, FIX_COLUMNS),
     buildInsert("health_readings", changes.healthReadings, {
       device_id: ["uuid", (row) => row.deviceId],

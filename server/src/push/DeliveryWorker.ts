@@ -17,6 +17,8 @@ const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
 export class DeliveryWorker {
   private readonly runningSends = new Set<AbortController>();
   private readonly unrecordedAttempts: DeliveryAttempt[] = [];
+  /** False from a lease that has taken every due delivery until the next requestPoll. */
+  private mayHaveDueDeliveries = false;
   private isPollRequested = false;
   private isPolling = false;
   private isStopped = false;
@@ -24,11 +26,24 @@ export class DeliveryWorker {
   constructor(
     private readonly context: ServerContext,
     private readonly pushSender: PushSender,
-    private readonly isEmergency: boolean,
+    readonly isEmergency: boolean,
   ) {}
 
-  /** Polls now, or once more after the running poll. */
   requestPoll(): void {
+    this.mayHaveDueDeliveries = true;
+    this.schedulePoll();
+  }
+
+  /** Stops leasing. Sends that exceed SHUTDOWN_TIMEOUT_MS are aborted and rescheduled. */
+  stopSending(): void {
+    this.isStopped = true;
+    setTimeout(() => {
+      for (const send of this.runningSends) send.abort(new Error("The server is shutting down"));
+    }, SHUTDOWN_TIMEOUT_MS).unref();
+  }
+
+  /** Polls now, or once more after the running poll. */
+  private schedulePoll(): void {
     this.isPollRequested = true;
     if (this.isPolling) return;
     this.isPolling = true;
@@ -41,14 +56,6 @@ export class DeliveryWorker {
     });
   }
 
-  /** Stops leasing. Sends that exceed SHUTDOWN_TIMEOUT_MS are aborted and rescheduled. */
-  stopSending(): void {
-    this.isStopped = true;
-    setTimeout(() => {
-      for (const send of this.runningSends) send.abort(new Error("The server is shutting down"));
-    }, SHUTDOWN_TIMEOUT_MS).unref();
-  }
-
   private async pollDeliveries(): Promise<void> {
     const { db, clock, backgroundTasks } = this.context;
     this.isPollRequested = false;
@@ -58,8 +65,11 @@ export class DeliveryWorker {
     this.unrecordedAttempts.splice(0, attempts.length);
 
     const maxCount = MAX_CONCURRENT_SEND_COUNT - this.runningSends.size;
-    if (this.isStopped || maxCount === 0) return;
-    for (const delivery of await leaseDueDeliveries(db, { isEmergency: this.isEmergency, maxCount }, clock.getNow())) {
+    if (this.isStopped || maxCount === 0 || !this.mayHaveDueDeliveries) return;
+    this.mayHaveDueDeliveries = false;
+    const deliveries = await leaseDueDeliveries(db, { isEmergency: this.isEmergency, maxCount }, clock.getNow());
+    if (deliveries.length === maxCount) this.mayHaveDueDeliveries = true;
+    for (const delivery of deliveries) {
       backgroundTasks.startTask("attemptDelivery", () => this.attemptDelivery(delivery));
     }
   }
@@ -76,7 +86,7 @@ export class DeliveryWorker {
       this.context.logger[level]({ deliveryId, type, platform, attemptCount, ...result }, "Push was not sent");
     }
     this.unrecordedAttempts.push({ delivery, result });
-    this.requestPoll();
+    this.schedulePoll();
   }
 
   private async sendPush(delivery: Delivery): Promise<DeliveryAttempt["result"]> {

@@ -1,3 +1,4 @@
+import { isEmergencyType, type AlertType } from "@hereabouts/contract";
 import type { ServerContext } from "../context";
 import { DeliveryWorker } from "./DeliveryWorker";
 
@@ -17,6 +18,13 @@ function getWorkers(context: ServerContext): DeliveryWorker[] {
 /** Sends the due deliveries in background tasks. Called after a commit that queued deliveries. */
 export function startPushDelivery(context: ServerContext): void {
   for (const worker of getWorkers(context)) worker.requestPoll();
+}
+
+/** Like startPushDelivery, without the query of a worker that has no delivery of `alerts`. */
+export function startAlertDelivery(context: ServerContext, alerts: { type: AlertType }[]): void {
+  for (const worker of getWorkers(context)) {
+    if (alerts.some(({ type }) => isEmergencyType(type) === worker.isEmergency)) worker.requestPoll();
+  }
 }
 
 export function stopPushDelivery(context: ServerContext): void {

@@ -1,9 +1,14 @@
 import { createFix, type DeviceState, type FixSource, type StreamEvent } from "@hereabouts/contract";
+import type { DeviceSnapshot } from "../ingest/deviceSnapshots";
+
+type ReportedState = Pick<DeviceSnapshot, "lastSeenAtMs" | "batteryPct" | "firmware" | "lastFix">;
 
 /** A committed change that every server relays to its open streams. */
 export type Change =
   /** `event` is sent unchanged to the members of `deviceId`. */
   | { type: "event"; deviceId: string; event: StreamEvent }
+  /** Reports changed `deviceId`: its members receive a deviceState event, unless a newer one replaces it. */
+  | { type: "deviceState"; deviceId: string; state: ReportedState }
   /** Settings of `deviceId` changed: each member receives the Device as their role may see it. */
   | { type: "deviceChanged"; deviceId: string }
   /** The memberships of `userIds` in `deviceId` were created, changed or ended. */
@@ -29,41 +34,42 @@ export interface ChangeRecord {
   body: string;
 }
 
-/** A DeviceState without keys and derived ids, which make up 60% of its JSON. */
+/** Omits keys and derived ids. Times stay numeric, so that only a state with a subscriber pays for formatting them. */
 type StateTuple = [
-  lastSeenAt: string | null,
+  lastSeenAtMs: number | null,
   batteryPct: number | null,
   firmware: string | null,
-  fix: [ts: string, lat: number, lng: number, accuracyM: number, speedKmh: number | null, source: FixSource] | null,
+  fix: [tsMs: number, lat: number, lng: number, accuracyM: number, speedKmh: number | null, source: FixSource] | null,
 ];
 
 /** PostgreSQL requires a payload shorter than 8,000 bytes. */
 const MAX_PAYLOAD_BYTES = 7999;
 const BODY_OFFSET = 1 + "00000000-0000-0000-0000-000000000000".length;
 
-function encodeState({ lastSeenAt, batteryPct, firmware, lastFix: fix }: DeviceState): string {
+function encodeState({ lastSeenAtMs, batteryPct, firmware, lastFix: fix }: ReportedState): string {
   return JSON.stringify([
-    lastSeenAt,
+    lastSeenAtMs,
     batteryPct,
     firmware,
-    fix && [fix.ts, fix.lat, fix.lng, fix.accuracyM, fix.speedKmh, fix.source],
+    fix && [fix.tsMs, fix.lat, fix.lng, fix.accuracyM, fix.speedKmh, fix.source],
   ] satisfies StateTuple);
 }
 
 export function decodeState({ id, body }: ChangeRecord): DeviceState {
-  const [lastSeenAt, batteryPct, firmware, fix] = JSON.parse(body) as StateTuple;
+  const [lastSeenAtMs, batteryPct, firmware, fix] = JSON.parse(body) as StateTuple;
+  const lastSeenAt = lastSeenAtMs === null ? null : new Date(lastSeenAtMs).toISOString();
   if (!fix) return { lastFix: null, lastSeenAt, batteryPct, firmware };
-  const [ts, lat, lng, accuracyM, speedKmh, source] = fix;
-  const lastFix = createFix(id, new Date(ts), { lat, lng, accuracyM, speedKmh, source });
+  const [tsMs, lat, lng, accuracyM, speedKmh, source] = fix;
+  const lastFix = createFix(id, new Date(tsMs), { lat, lng, accuracyM, speedKmh, source });
   return { lastFix, lastSeenAt, batteryPct, firmware };
 }
 
 function encodeChange(change: Change): string {
   switch (change.type) {
     case "event":
-      return change.event.type === "deviceState"
-        ? RECORD_TAGS.deviceState + change.deviceId + encodeState(change.event.state)
-        : RECORD_TAGS.event + change.deviceId + JSON.stringify(change.event);
+      return RECORD_TAGS.event + change.deviceId + JSON.stringify(change.event);
+    case "deviceState":
+      return RECORD_TAGS.deviceState + change.deviceId + encodeState(change.state);
     case "deviceChanged":
       return RECORD_TAGS.deviceChanged + change.deviceId;
     case "membershipsChanged":

@@ -15,8 +15,8 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 function createStateChange(deviceId: string, firmware: string): Change {
-  const state = { lastFix: null, lastSeenAt: null, batteryPct: null, firmware };
-  return { type: "event", deviceId, event: { type: "deviceState", deviceId, state } };
+  const state = { lastFix: null, lastSeenAtMs: null, batteryPct: null, firmware };
+  return { type: "deviceState", deviceId, state };
 }
 
 function createFenceRemoval(deviceId: string, fenceId: string): Change {

@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../database/connection";
 import { encodePayloads, type Change } from "./changeEncoding";
 
@@ -8,11 +8,14 @@ export const CHANGE_CHANNEL = "changes";
 /** JSON escapes this character, so no payload contains it. One text parameter avoids escaping an array literal. */
 const PAYLOAD_SEPARATOR = "\r";
 
-/** Sends `changes` with NOTIFY. Inside a transaction, PostgreSQL delivers them only after the commit. */
-export async function publishChanges(db: Database, changes: Change[]): Promise<void> {
-  if (changes.length === 0) return;
+/** Returns a SELECT that sends `changes` with NOTIFY. */
+export function buildNotifyQuery(changes: Change[]): RawBuilder<unknown> {
   const payloads = encodePayloads(changes).join(PAYLOAD_SEPARATOR);
-  await sql`
-    SELECT count(pg_notify(${CHANGE_CHANNEL}, payload)) FROM string_to_table(${payloads}, ${PAYLOAD_SEPARATOR}) AS payload
-  `.execute(db);
+  return sql`
+    SELECT count(pg_notify(${CHANGE_CHANNEL}, payload)) FROM string_to_table(${payloads}, ${PAYLOAD_SEPARATOR}) AS payload`;
+}
+
+/** Inside a transaction, PostgreSQL delivers `changes` only after the commit. */
+export async function publishChanges(db: Database, changes: Change[]): Promise<void> {
+  if (changes.length > 0) await buildNotifyQuery(changes).execute(db);
 }

@@ -1,6 +1,7 @@
+-- Ingest looks up an id for every report, and the collation "C" compares fastest.
 CREATE TABLE trackers (
-  imei text PRIMARY KEY,
-  protocol_device_id text NOT NULL UNIQUE,
+  imei text COLLATE "C" PRIMARY KEY,
+  protocol_device_id text COLLATE "C" NOT NULL UNIQUE,
   voice_plan boolean NOT NULL DEFAULT false
 );
 
@@ -12,7 +13,7 @@ CREATE TABLE claimed_imeis (
 -- One claim on a tracker. A removed device has no imei and no owner, and remains until its data is erased.
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  imei text UNIQUE REFERENCES trackers,
+  imei text COLLATE "C" UNIQUE REFERENCES trackers,
   owner_id uuid REFERENCES users,
   name text NOT NULL,
   sim_number text NOT NULL,

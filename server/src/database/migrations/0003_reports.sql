@@ -46,9 +46,10 @@ CREATE TABLE fix_rollups (
 CREATE TABLE health_readings (
   device_id uuid NOT NULL,
   ts timestamptz NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('stepDelta', 'cumulativeStepCount', 'heartRate')),
+  kind text COLLATE "C" NOT NULL CHECK (kind IN ('stepDelta', 'cumulativeStepCount', 'heartRate')),
   value double precision NOT NULL,
-  PRIMARY KEY (device_id, kind, ts)
+  -- Devices' rows interleave, so a scan that needs the table reads one page per row.
+  PRIMARY KEY (device_id, kind, ts) INCLUDE (value)
 ) PARTITION BY RANGE (ts);
 
 -- One row per change of the battery level; the input of the discharge estimate.
