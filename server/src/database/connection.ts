@@ -13,11 +13,13 @@ const TOO_MANY_CONNECTIONS_SQLSTATE = "53300";
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /**
  * JIT compilation of a plan that has a node for every partition takes seconds.
+ * Without backend_flush_after, written pages reach the disk in bursts that delay every commit, an alarm's included.
  * The timeouts release the device locks of a server that has stopped responding, which would otherwise block alarms.
  * Only the TCP timeouts apply if its host fails in the middle of a statement.
  */
 const SESSION_SETTINGS = `
   SET jit = off;
+  SET backend_flush_after = '256kB';
   SET idle_in_transaction_session_timeout = '30s';
   SET tcp_keepalives_idle = '10s';
   SET tcp_keepalives_interval = '5s';
