@@ -4,7 +4,7 @@ import type { BatchChanges } from "./batchChanges";
 import type { DeviceSnapshot, FenceSnapshot } from "./deviceSnapshots";
 import { evaluateAlarm, type AlarmHistory } from "./evaluateAlarm";
 import { evaluateBattery } from "./evaluateBattery";
-import { getBucketStartMs, type TimedFix } from "./fixRollups";
+import { createRollup, extendRollup, getBucketStartMs, type TimedFix } from "./fixRollups";
 import type { ParsedReport } from "./parseReport";
 import { getValueTimeMs, type ReportTime } from "./resolveReportTime";
 
@@ -72,13 +72,30 @@ export class ReportApplier {
     const { id: deviceId, lastFix: previousFix } = device;
     changes.fixes.push({ deviceId, fix });
     if (!isNewer(fix.tsMs, device.emergencyTsMs)) changes.delayedFixes.push({ deviceId, fix });
-    // Every bucket before that of the newest fix has a current rollup.
-    if (previousFix && getBucketStartMs(deviceId, previousFix.tsMs) !== getBucketStartMs(deviceId, fix.tsMs)) {
-      changes.dueRollups.push({ deviceId, tsMs: Math.min(previousFix.tsMs, fix.tsMs) });
-    }
+    if (previousFix) this.applyRollup(fix, previousFix);
     if (!isNewer(fix.tsMs, previousFix?.tsMs)) return;
     device.lastFix = fix;
     changes.changedDevices.add(device);
+  }
+
+  /** Keeps the stored rollup of every bucket before that of the newest fix current. */
+  private applyRollup(fix: TimedFix, previousFix: TimedFix): void {
+    const { device, changes } = this;
+    const { id: deviceId, openRollup } = device;
+    const isSameBucket = getBucketStartMs(deviceId, fix.tsMs) === getBucketStartMs(deviceId, previousFix.tsMs);
+    if (fix.tsMs === previousFix.tsMs) return;
+    if (fix.tsMs < previousFix.tsMs) {
+      if (!isSameBucket) return void changes.dueRollups.push({ deviceId, tsMs: fix.tsMs });
+      device.openRollup = null;
+      // Writing the state row also invalidates the openRollup of other servers.
+      changes.changedDevices.add(device);
+    } else if (isSameBucket) {
+      if (openRollup) extendRollup(openRollup, fix);
+    } else {
+      if (openRollup) changes.completedRollups.push({ deviceId, rollup: openRollup });
+      else changes.dueRollups.push({ deviceId, tsMs: previousFix.tsMs });
+      device.openRollup = createRollup(fix);
+    }
   }
 
   private applyFences(fix: TimedFix, time: ReportTime): void {

@@ -12,7 +12,6 @@ const MAX_CACHED_OBJECTS = 200_000;
  */
 export class SnapshotCache {
   private readonly entries = new LRUCache<string, { snapshot: DeviceSnapshot; version: string }>({
-    max: MAX_CACHED_OBJECTS,
     maxSize: MAX_CACHED_OBJECTS,
     sizeCalculation: ({ snapshot }) => 1 + snapshot.fences.length,
   });

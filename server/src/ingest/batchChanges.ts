@@ -2,7 +2,7 @@ import type { NewAlert } from "../alerts/createAlerts";
 import type { PartitionedTable } from "../database/partitions";
 import type { DeviceSnapshot, FenceSnapshot } from "./deviceSnapshots";
 import type { AlarmReceipt } from "./evaluateAlarm";
-import { getBucketStartMs, type TimedFix } from "./fixRollups";
+import { getBucketStartMs, type DeviceRollup, type TimedFix } from "./fixRollups";
 import type { IngestTables } from "./tables";
 
 /** Everything that the reports of one batch change. */
@@ -13,7 +13,8 @@ export interface BatchChanges {
   fixes: { deviceId: string; fix: TimedFix }[];
   /** The fixes that arrived after an emergency alert and are not dated after it. Gateways send alarms first. */
   delayedFixes: BatchChanges["fixes"];
-  /** A time in each bucket whose rollup is due. */
+  completedRollups: DeviceRollup[];
+  /** A time in each bucket whose rollup must be computed from the stored fixes. */
   dueRollups: { deviceId: string; tsMs: number }[];
   healthReadings: { deviceId: string; tsMs: number; kind: IngestTables["healthReadings"]["kind"]; value: number }[];
   batteryReadings: { deviceId: string; tsMs: number; batteryPct: number }[];
@@ -30,6 +31,7 @@ export function createBatchChanges(): BatchChanges {
     changedFences: new Map(),
     fixes: [],
     delayedFixes: [],
+    completedRollups: [],
     dueRollups: [],
     healthReadings: [],
     batteryReadings: [],
@@ -44,7 +46,10 @@ export function createBatchChanges(): BatchChanges {
 export function listRowTimesMs(changes: BatchChanges, table: PartitionedTable): number[] {
   return {
     fixes: changes.fixes.map((row) => row.fix.tsMs),
-    fix_rollups: changes.dueRollups.map((row) => getBucketStartMs(row.deviceId, row.tsMs)),
+    fix_rollups: [
+      ...changes.completedRollups.map((row) => getBucketStartMs(row.deviceId, row.rollup.first.tsMs)),
+      ...changes.dueRollups.map((row) => getBucketStartMs(row.deviceId, row.tsMs)),
+    ],
     health_readings: changes.healthReadings.map((row) => row.tsMs),
     battery_readings: changes.batteryReadings.map((row) => row.tsMs),
   }[table];

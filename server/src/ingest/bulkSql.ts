@@ -7,7 +7,7 @@ type Nullable<Value> = Value | null | undefined;
 /** The type of a column and the getter of its value. A "timeMs" is a timestamptz in milliseconds since the epoch. */
 export type ColumnSource<Row> =
   | [type: "number" | "timeMs", getValue: (row: Row) => Nullable<number>]
-  | [type: "uuid" | "text" | "bool", getValue: (row: Row) => Nullable<string | boolean>];
+  | [type: "uuid" | "text" | "bool" | "bytea", getValue: (row: Row) => Nullable<string | boolean>];
 
 /** Returns an array parameter. JSON and array literals agree for all values except strings with control characters. */
 export function encodeArray(values: Nullable<string | boolean>[], type: string): RawBuilder<unknown> {

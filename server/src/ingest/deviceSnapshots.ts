@@ -4,7 +4,7 @@ import { IS_PINNED_SQL } from "../alerts/alertEvents";
 import type { Database } from "../database/connection";
 import type { FencePosition, FenceState } from "../fences/evaluateFence";
 import { encodeArray, queryJsonRows, selectEpochMs } from "./bulkSql";
-import type { TimedFix } from "./fixRollups";
+import type { FixRollup, TimedFix } from "./fixRollups";
 
 export type FenceSnapshot = Omit<Fence, "deviceId"> & FenceState;
 
@@ -22,6 +22,8 @@ export interface DeviceSnapshot {
   /** Not earlier than the ts of any open SOS or fall. */
   emergencyTsMs: number | null;
   lastFix: TimedFix | null;
+  /** The rollup of lastFix's bucket, if this snapshot has applied all of its fixes. It is not stored. */
+  openRollup: FixRollup | null;
   usableFix: (FencePosition & { tsMs: number }) | null;
   batteryTsMs: number | null;
   batteryPct: number | null;
@@ -51,7 +53,7 @@ export async function loadDeviceSnapshots(transaction: Database, deviceIds: stri
           SELECT ${selectEpochMs("fix_ts")} AS "tsMs", fix_lat AS lat, fix_lng AS lng,
             fix_accuracy_m AS "accuracyM", fix_speed_kmh AS "speedKmh", fix_source AS source
           WHERE fix_ts IS NOT NULL
-        ) AS fix) AS "lastFix",
+        ) AS fix) AS "lastFix", NULL AS "openRollup",
         (SELECT fix FROM (
           SELECT ${selectEpochMs("usable_fix_ts")} AS "tsMs", usable_fix_lat AS lat, usable_fix_lng AS lng,
             usable_fix_accuracy_m AS "accuracyM"

@@ -2,7 +2,7 @@ import { DAY_MS, getDestination, MINUTE_MS } from "@hereabouts/contract";
 import { createTestUser, HOME_POSITION, type TestUser } from "@hereabouts/dev/testing/fixtures";
 import { ReportScenario } from "@hereabouts/dev/testing/ReportScenario";
 import { startTestServer, type TestServer } from "@hereabouts/dev/testing/testServer";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from "vitest";
 import { getBucketStartMs, readRollupFixes, type TimedFix } from "./fixRollups";
 
 let server: TestServer;
@@ -63,6 +63,24 @@ test("a late fix updates the rollup of its bucket", async () => {
   await postFixes([0, 14, 30, 45].map((minute) => createTimedFix(minute)));
   await postFixes(lateFixes);
   expect(await readRange(0, 60)).toEqual(expect.arrayContaining(lateFixes));
+});
+
+test("a bucket that the server followed from its start keeps its ends and extremes", async () => {
+  const northFix = createTimedFix(7, getDestination(HOME_POSITION, 300, 0));
+  const fixes = [-1, 0, 3, 7, 10, 14, 15].map((minute) => (minute === 7 ? northFix : createTimedFix(minute)));
+  for (const fix of fixes) await postFixes([fix]);
+  expect(await readRange(0, 60)).toEqual([createTimedFix(0), northFix, createTimedFix(14), createTimedFix(15)]);
+});
+
+test.each(["the same", "another"])("a late fix in the newest bucket counts if %s server stores it", async (name) => {
+  const replica = await startTestServer({ databaseUrl: server.databaseUrl, clock: server.clock });
+  onTestFinished(() => replica.close());
+  const fix = createTimedFix(7, getDestination(HOME_POSITION, 300, 0));
+  await postFixes([-1, 0, 14].map((minute) => createTimedFix(minute)));
+  const { gateway } = name === "another" ? replica : server;
+  await gateway.postReports([{ imei: scenario.device.imei, ts: new Date(fix.tsMs).toISOString(), fix }]);
+  await postFixes([createTimedFix(15)]);
+  expect(await readRange(0, 60)).toEqual([createTimedFix(0), fix, createTimedFix(14), createTimedFix(15)]);
 });
 
 test("partly covered buckets and the newest bucket are read in full", async () => {

@@ -1,32 +1,44 @@
-import { fixSourceSchema, MINUTE_MS, type Fix, type FixSource } from "@hereabouts/contract";
+import { MINUTE_MS, wrapLongitude, type Fix } from "@hereabouts/contract";
 import { sql } from "kysely";
 import type { Database } from "../database/connection";
-import { selectEpochMs } from "./bulkSql";
-import { roundToHundredths } from "./parseReport";
+import { buildInputTable, type ColumnSource } from "./bulkSql";
+import { PACKED_FIXES_AGGREGATE, packFixes, unpackRows } from "./packedFixes";
 
 /** A complete fix, with its time in milliseconds since the epoch. */
 export type TimedFix = Omit<Fix, "id" | "deviceId" | "ts"> & { tsMs: number };
 
 export const ROLLUP_BUCKET_MS = 15 * MINUTE_MS;
 
-/** A packed fix is tsMs, lat and lng as doubles, accuracyM and speedKmh (NaN for null) as floats, and source's initial. */
-const PACKED_FIX_BYTES = 33;
-const SOURCE_BY_INITIAL = new Map(fixSourceSchema.options.map((source) => [source.charCodeAt(0), source]));
-const PACKED_FIXES_AGGREGATE = sql`string_agg(
-  float8send(${selectEpochMs("ts")}) || float8send(lat) || float8send(lng)
-    || float4send(accuracy_m) || float4send(coalesce(speed_kmh, 'NaN')) || charsend(source::"char"),
-  '' ORDER BY ts)`;
+/** The extreme fixes of one bucket. Of fixes that are equally far out, the oldest counts. */
+export type FixRollup = Record<"first" | "last" | "north" | "south" | "east" | "west", TimedFix>;
 
-function unpackFix(view: DataView, offset: number): TimedFix {
-  const speedKmh = view.getFloat32(offset + 28);
-  return {
-    tsMs: view.getFloat64(offset),
-    lat: view.getFloat64(offset + 8),
-    lng: view.getFloat64(offset + 16),
-    accuracyM: roundToHundredths(view.getFloat32(offset + 24)),
-    speedKmh: Number.isNaN(speedKmh) ? null : roundToHundredths(speedKmh),
-    source: SOURCE_BY_INITIAL.get(view.getUint8(offset + 32)) as FixSource,
-  };
+export interface DeviceRollup {
+  deviceId: string;
+  rollup: FixRollup;
+}
+
+export const ROLLUP_COLUMNS: Record<string, ColumnSource<DeviceRollup>> = {
+  device_id: ["uuid", (row) => row.deviceId],
+  ts: ["timeMs", (row) => getBucketStartMs(row.deviceId, row.rollup.first.tsMs)],
+  packed_fixes: ["bytea", (row) => `\\x${packFixes(listRollupFixes(row.rollup)).toString("hex")}`],
+};
+
+function listRollupFixes(rollup: FixRollup): TimedFix[] {
+  return [...new Set(Object.values(rollup))].sort((left, right) => left.tsMs - right.tsMs);
+}
+
+export function createRollup(fix: TimedFix): FixRollup {
+  return { first: fix, last: fix, north: fix, south: fix, east: fix, west: fix };
+}
+
+/** Adds `fix`, which is newer than the fixes of `rollup`, in place. */
+export function extendRollup(rollup: FixRollup, fix: TimedFix): FixRollup {
+  rollup.last = fix;
+  if (fix.lat > rollup.north.lat) rollup.north = fix;
+  if (fix.lat < rollup.south.lat) rollup.south = fix;
+  if (wrapLongitude(fix.lng - rollup.east.lng) > 0) rollup.east = fix;
+  if (wrapLongitude(fix.lng - rollup.west.lng) < 0) rollup.west = fix;
+  return rollup;
 }
 
 /** Returns the start of the bucket that contains `tsMs`. A phase per device spreads the rollup work evenly over time. */
@@ -46,27 +58,23 @@ export async function refreshFixRollups(db: Database, fixes: { deviceId: string;
   const buckets = [...bucketsByKey.values()].sort((left, right) => left.startMs - right.startMs);
   const starts = buckets.map(({ startMs }) => new Date(startMs));
   const ends = buckets.map(({ startMs }) => new Date(startMs + ROLLUP_BUCKET_MS));
-  // The constant bounds prune partitions during planning. The sine keeps east and west correct across longitude 180.
-  await sql`
-    INSERT INTO fix_rollups (device_id, ts, packed_fixes)
-    SELECT bucket.device_id, bucket.start_ts, rollup.packed_fixes
+  // The constant bounds prune partitions during planning.
+  const { rows } = await sql<{ deviceId: string; packedFixes: Buffer }>`
+    SELECT bucket.device_id, (
+      SELECT coalesce(${PACKED_FIXES_AGGREGATE}, '') FROM fixes
+      WHERE device_id = bucket.device_id AND ts >= bucket.start_ts AND ts < bucket.end_ts
+        AND ts >= ${starts[0]} AND ts < ${ends.at(-1)}
+    ) AS packed_fixes
     FROM unnest(${buckets.map(({ deviceId }) => deviceId)}::uuid[], ${starts}::timestamptz[], ${ends}::timestamptz[])
-      AS bucket (device_id, start_ts, end_ts),
-    LATERAL (
-      WITH candidates AS (
-        SELECT *, sind(lng - first_value(lng) OVER ()) AS easting FROM fixes
-        WHERE device_id = bucket.device_id AND ts >= bucket.start_ts AND ts < bucket.end_ts
-          AND ts >= ${starts[0]} AND ts < ${ends.at(-1)}
-      )
-      SELECT ${PACKED_FIXES_AGGREGATE} AS packed_fixes FROM candidates WHERE ts IN (
-        (SELECT min(ts) FROM candidates),
-        (SELECT max(ts) FROM candidates),
-        (SELECT ts FROM candidates ORDER BY lat, ts LIMIT 1),
-        (SELECT ts FROM candidates ORDER BY lat DESC, ts LIMIT 1),
-        (SELECT ts FROM candidates ORDER BY easting, ts LIMIT 1),
-        (SELECT ts FROM candidates ORDER BY easting DESC, ts LIMIT 1))
-    ) AS rollup
-    WHERE rollup.packed_fixes IS NOT NULL
+      AS bucket (device_id, start_ts, end_ts)`.execute(db);
+  const rollups = rows.flatMap((row): DeviceRollup[] => {
+    const [firstFix, ...laterFixes] = unpackRows([row]);
+    return firstFix
+      ? [{ deviceId: row.deviceId, rollup: laterFixes.reduce(extendRollup, createRollup(firstFix)) }]
+      : [];
+  });
+  await sql`
+    INSERT INTO fix_rollups (device_id, ts, packed_fixes) SELECT * FROM ${buildInputTable(rollups, ROLLUP_COLUMNS)}
     ON CONFLICT (device_id, ts) DO UPDATE SET packed_fixes = excluded.packed_fixes`.execute(db);
 }
 
@@ -95,13 +103,4 @@ export async function readRawFixes(db: Database, deviceId: string, from: Date, t
     SELECT coalesce(${PACKED_FIXES_AGGREGATE}, '') AS packed_fixes FROM fixes
     WHERE device_id = ${deviceId} AND ts >= ${from} AND ts <= ${to}`.execute(db);
   return unpackRows(rows);
-}
-
-function unpackRows(rows: { packedFixes: Buffer }[]): TimedFix[] {
-  const fixes: TimedFix[] = [];
-  for (const { packedFixes } of rows) {
-    const view = new DataView(packedFixes.buffer, packedFixes.byteOffset);
-    for (let offset = 0; offset < packedFixes.length; offset += PACKED_FIX_BYTES) fixes.push(unpackFix(view, offset));
-  }
-  return fixes;
 }

@@ -2,6 +2,7 @@ import type { Database } from "../database/connection";
 import { buildNotifyQuery } from "../stream/publishChanges";
 import type { BatchChanges } from "./batchChanges";
 import { buildInsert, buildUpdate, executeWrites, type ColumnSource } from "./bulkSql";
+import { ROLLUP_COLUMNS } from "./fixRollups";
 import { listReportEvents } from "./listReportEvents";
 
 export const FIX_COLUMNS: Record<string, ColumnSource<BatchChanges["fixes"][number]>> = {
@@ -14,10 +15,11 @@ export const FIX_COLUMNS: Record<string, ColumnSource<BatchChanges["fixes"][numb
   source: ["text", (row) => row.fix.source],
 };
 
-/** Writes the fixes, readings, alarm receipts and states of `changes`, and publishes the states, in one statement. */
+/** Writes the fixes, rollups, readings, receipts and states of `changes`, and publishes the states, in one statement. */
 export function writeReportData(transaction: Database, changes: BatchChanges): Promise<void> {
   return executeWrites(transaction, buildNotifyQuery(listReportEvents(changes)), [
     buildInsert("fixes", changes.fixes, FIX_COLUMNS),
+    buildInsert("fix_rollups", changes.completedRollups, ROLLUP_COLUMNS),
     buildInsert("health_readings", changes.healthReadings, {
       device_id: ["uuid", (row) => row.deviceId],
       ts: ["timeMs", (row) => row.tsMs],

@@ -35,7 +35,7 @@ CREATE TABLE fixes (
 ) PARTITION BY RANGE (ts);
 
 -- The first, last, northmost, southmost, eastmost and westmost fix of the 15 minutes that start at ts.
--- ingest/fixRollups.ts defines the format of packed_fixes.
+-- ingest/packedFixes.ts defines the format of packed_fixes.
 CREATE TABLE fix_rollups (
   device_id uuid NOT NULL,
   ts timestamptz NOT NULL,
