@@ -1,11 +1,14 @@
 import { INVITE_LIFETIME_MS } from "@hereabouts/contract";
 import { sql, type RawBuilder } from "kysely";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Database } from "../database/connection";
 import { getPartitionName, PARTITIONED_TABLES } from "../database/partitions";
 import { getRetentionCutoff } from "./retentionPeriod";
 
 /** About 5,000 fixes. */
 const BATCH_PAGE_COUNT = 50;
+/** The pause after a batch, as a multiple of its duration. It leaves the disk and the processor to ingest. */
+const PAUSE_FACTOR = 2;
 
 /** Returns, by table name, the condition that an expired row meets. */
 function getExpiryConditions(now: Date): Record<string, RawBuilder<unknown>> {
@@ -54,6 +57,10 @@ function deleteFromPages(db: Database, table: string, condition: RawBuilder<unkn
 export async function deleteExpiredRows(db: Database, now: Date): Promise<void> {
   for (const [table, condition] of Object.entries(getExpiryConditions(now))) {
     const pageCount = await getPageCount(db, table);
-    for (let page = 0; page < pageCount; page += BATCH_PAGE_COUNT) await deleteFromPages(db, table, condition, page);
+    for (let page = 0; page < pageCount; page += BATCH_PAGE_COUNT) {
+      const startMs = performance.now();
+      await deleteFromPages(db, table, condition, page);
+      await sleep(PAUSE_FACTOR * (performance.now() - startMs));
+    }
   }
 }
