@@ -106,7 +106,8 @@ export class IngestQueue {
       if (this.inFlightTrackers.has(trackerKey)) continue;
       this.inFlightTrackers.add(trackerKey);
       entriesByTracker.delete(trackerKey);
-      for (const entry of entries) batch.push(entry);
+      // The Map's outgrown tables still reference `entries`, and would keep its reports until a full garbage collection.
+      for (const entry of entries.splice(0)) batch.push(entry);
       if (batch.length >= BATCH_SIZE) break;
     }
     return batch;
