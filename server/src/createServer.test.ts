@@ -47,6 +47,23 @@ test.each([
   expect(await anonymousClient.sendRequest("GET", path)).toMatchObject({ status, body: { code } });
 });
 
+test("a malformed id is not found", async () => {
+  const { client } = await createTestUser(server);
+  expect(await client.sendRequest("GET", "/devices/unknown")).toMatchObject({
+    status: 404,
+    body: { code: "NOT_FOUND" },
+  });
+});
+
+test.each([
+  ["POST", "/auth/logout"],
+  ["DELETE", "/me"],
+])("%s %s accepts a JSON content type without a body", async (method, path) => {
+  const { token } = await createTestUser(server);
+  const headers = { authorization: `Bearer ${token}`, "content-type": "application/json" };
+  expect((await fetch(server.url + path, { method, headers })).status).toBe(204);
+});
+
 test("the access log contains the route pattern instead of the path", async () => {
   const owner = await createTestUser(server);
   const device = await createTestDevice(server, owner);

@@ -48,6 +48,9 @@ export function createHttpApp(context: ServerContext): HttpApp {
   const setSecurityHeaders = helmet();
   app.addHook("onRequest", (request, reply, done) => {
     reply.header("cache-control", "no-store");
+    // Many clients send a JSON content type on every request, and Fastify rejects an empty JSON body.
+    const { headers } = request.raw;
+    if (!headers["transfer-encoding"] && !Number(headers["content-length"])) delete headers["content-type"];
     // The security headers instruct browsers, which never call the gateway routes.
     if (request.routeOptions.config.auth === "gateway") done();
     else setSecurityHeaders(request.raw, reply.raw, () => done());

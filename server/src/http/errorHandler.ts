@@ -2,9 +2,10 @@ import { ERROR_STATUS_BY_CODE, type ErrorResponse } from "@hereabouts/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { isTransientDatabaseError } from "../database/errors";
-import { ApiError, createValidationError } from "./ApiError";
+import { ApiError, createNotFoundError, createValidationError } from "./ApiError";
 
 const MAX_REPORTED_FIELD_COUNT = 20;
+const ID_PARAMETER_NAMES = ["id", "userId"];
 
 function convertToApiError(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
@@ -16,6 +17,9 @@ function convertToApiError(error: FastifyError): ApiError | null {
         issue.keyword === "unrecognized_keys" ? (issue.params.keys as string[]) : [path || validationContext];
       return names.map((field) => ({ field, message: issue.message ?? issue.keyword }));
     });
+    // Ids are opaque to clients, so a malformed one is an unknown one.
+    if (validationContext === "params" && fields.some(({ field }) => ID_PARAMETER_NAMES.includes(field)))
+      return createNotFoundError();
     return createValidationError(...fields.slice(0, MAX_REPORTED_FIELD_COUNT));
   }
   if (statusCode === 413) return new ApiError("PAYLOAD_TOO_LARGE", message);
