@@ -61,7 +61,9 @@ export type Tracker = z.infer<typeof trackerSchema>;
 export const trackerListSchema = z.object({ trackers: z.array(trackerSchema) });
 
 const commandAddressShape = { id: idSchema, imei: z.string(), protocolDeviceId: z.string() };
-const [intervalPayloadSchema, contactsPayloadSchema, fixRequestPayloadSchema] = commandPayloadSchema.options;
+const [intervalPayloadSchema, contactsPayloadSchema, fixRequestPayloadSchema] = commandPayloadSchema.options satisfies {
+  length: 3;
+};
 /** An intersection would parse several times slower, and a gateway polls a whole fleet's commands every second. */
 export const gatewayCommandSchema = z.discriminatedUnion("kind", [
   intervalPayloadSchema.extend(commandAddressShape),
