@@ -1,7 +1,7 @@
 import { DAY_MS, getDestination, getDistanceM, SECOND_MS, type Coordinates, type Fix } from "@hereabouts/contract";
 import type { Database } from "@hereabouts/server/database/connection";
 import { createPartitions } from "@hereabouts/server/database/partitions";
-import { refreshFixRollups, type TimedFix } from "@hereabouts/server/ingest/fixRollups";
+import { getBucketStartMs, refreshFixRollups, type TimedFix } from "@hereabouts/server/ingest/fixRollups";
 import { randomLcg, randomNormal } from "d3-random";
 import { sql } from "kysely";
 import { HOME_POSITION } from "./fixtures";
@@ -69,11 +69,9 @@ export function countRetainedExcursions(fixes: Fix[], excursions: Excursion[], h
 
 /** Writes `fixes` and their rollups directly, which is quicker than posting reports. Changes no device state. */
 export async function storeFixes(db: Database, deviceId: string, fixes: TimedFix[]): Promise<void> {
-  await createPartitions(
-    db,
-    fixes.map((fix) => fix.tsMs),
-    ["fixes", "fix_rollups"],
-  );
+  // The bucket of a fix just after midnight can start on the previous day.
+  const timesMs = fixes.flatMap(({ tsMs }) => [tsMs, getBucketStartMs(deviceId, tsMs)]);
+  await createPartitions(db, timesMs, ["fixes", "fix_rollups"]);
   for (let index = 0; index < fixes.length; index += FIXES_PER_DAY) {
     const batch = fixes.slice(index, index + FIXES_PER_DAY);
     await sql`
