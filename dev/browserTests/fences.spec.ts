@@ -193,3 +193,17 @@ test("a viewer sees the fences without edit controls", async ({ page, backend })
   await expect(page.getByRole("button")).toHaveAccessibleName("Back");
   await checkScreen(page, "fences-viewer");
 });
+
+test("a fence reads Outside only after a usable fix", async ({ page, backend }) => {
+  const owner = await createTestUser(backend);
+  const { id, imei, name } = await createTestDevice(backend, owner);
+  await createTestFence(owner, id);
+  await backend.gateway.postReports([{ imei, fix: createFixAtDistance(0, 1400) }]);
+  await openApp(page, owner);
+  await openDeviceDetails(page, name);
+  await getButton(page, /Fences/).click();
+  await expect(getText(page, "No precise position")).toBeVisible();
+
+  await backend.gateway.postReports([{ imei, fix: createFixAtDistance(900) }]);
+  await expect(getText(page, "Outside")).toBeVisible();
+});

@@ -35,7 +35,7 @@ export const alerts = {
       fall: "Detected {{total}} times: first {{firstAge}}, last {{lastAge}}",
     },
     call: "Call device",
-    loadingNumber: "Waiting for the server to send the number to call…",
+    loadingNumber: "Loading the number…",
     acknowledge: "Acknowledge",
     acknowledged: "Acknowledged",
     acknowledgeFailed: "Not acknowledged yet. {{cause}}",

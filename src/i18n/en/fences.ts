@@ -3,7 +3,7 @@ export const fences = {
   add: "Add a fence",
   mapLabel: "Map of the fences",
   radius: "Radius {{distance}}",
-  states: { inside: "Inside", outside: "Outside", unknown: "No position yet" },
+  states: { inside: "Inside", outside: "Outside", unknown: "No precise position" },
   exitAlerts: "Alert on leaving",
   exitAlertsOf: "Alert on leaving {{name}}",
   arrivalAlerts: "Alert on arrival",
